@@ -1,0 +1,56 @@
+// Package config reads the server's settings from the environment.
+package config
+
+import (
+	"fmt"
+	"net"
+	"net/mail"
+	"slices"
+
+	"github.com/caarlos0/env/v11"
+)
+
+const minSecretLength = 32
+
+// Config is the validated environment.
+type Config struct {
+	DatabaseURL        string   `env:"DATABASE_URL,notEmpty"`
+	HTTPAddress        string   `env:"HTTP_ADDRESS,notEmpty"`
+	JWTSecret          string   `env:"JWT_SECRET,notEmpty"`
+	SMTP               SMTP     `envPrefix:"SMTP_"`
+	PhotoDirectory     string   `env:"PHOTO_DIRECTORY,notEmpty"`
+	FaceModelDirectory string   `env:"FACE_MODEL_DIRECTORY"`
+	TrustedProxies     []string `env:"TRUSTED_PROXIES"`
+	SignUpEnabled      bool     `env:"SIGN_UP_ENABLED" envDefault:"true"`
+}
+
+// SMTP is the mail server's address and credentials.
+type SMTP struct {
+	Host     string `env:"HOST,notEmpty"`
+	Port     uint16 `env:"PORT,notEmpty"`
+	From     string `env:"FROM,notEmpty"`
+	Username string `env:"USERNAME"`
+	Password string `env:"PASSWORD"`
+	TLS      string `env:"TLS" envDefault:"starttls"`
+}
+
+// Load parses environment and names the first variable that is missing or invalid.
+func Load(environment map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, err
+	}
+	if len(config.JWTSecret) < minSecretLength {
+		return Config{}, fmt.Errorf("JWT_SECRET must be at least %d bytes", minSecretLength)
+	}
+	if _, _, err := net.SplitHostPort(config.HTTPAddress); err != nil {
+		return Config{}, fmt.Errorf("HTTP_ADDRESS: %w", err)
+	}
+	if _, err := mail.ParseAddress(config.SMTP.From); err != nil {
+		return Config{}, fmt.Errorf("SMTP_FROM: %w", err)
+	}
+	if !slices.Contains([]string{"starttls", "tls", "none"}, config.SMTP.TLS) {
+		return Config{}, fmt.Errorf("SMTP_TLS is %q, expected starttls, tls or none", config.SMTP.TLS)
+	}
+	return config, nil
+}
