@@ -27,6 +27,12 @@ type Trip struct {
 	EndedAt          *time.Time
 	VehicleCheckedAt *time.Time
 	CancelledAt      *time.Time
+	// ScheduleDate is the date for which the route's schedule created the trip. It stays when the trip is moved.
+	ScheduleDate *Date
+	// IsDriverChanged and IsStartChanged mark one-day changes, which the schedule does not overwrite.
+	IsDriverChanged  bool
+	IsStartChanged   bool
+	PassengerChanges List[PassengerChange]
 }
 
 // FormerDriver is a driver who was replaced on a trip.
@@ -38,6 +44,19 @@ type FormerDriver struct {
 // PlannedTime returns the instant at which the vehicle should reach stop.
 func (t Trip) PlannedTime(stop Stop, location *time.Location) time.Time {
 	return t.Date.At(t.PlannedStart, location).Add(time.Duration(stop.PlannedOffsetMinutes) * time.Minute)
+}
+
+// ReplaceDriver assigns driverID and remembers the present driver, whose queued events still apply.
+func (t *Trip) ReplaceDriver(driverID uuid.UUID, now time.Time) {
+	if driverID != t.DriverID {
+		t.FormerDrivers = append(t.FormerDrivers, FormerDriver{DriverID: t.DriverID, ReplacedAt: now})
+		t.DriverID = driverID
+	}
+}
+
+// IsScheduledOrOpen reports whether a driver can still have work to do on the trip.
+func (t Trip) IsScheduledOrOpen() bool {
+	return t.State == TripScheduled || t.IsOpen
 }
 
 // PassengerTripStatus is the state of one passenger on one trip.

@@ -25,6 +25,11 @@ CREATE TABLE trips (
     -- InProgress, or Cancelled with a passenger on board.
     is_open            boolean NOT NULL DEFAULT false,
     stop_snapshot      jsonb NOT NULL,
+    -- The date for which the route's schedule created the trip. It stays when the trip is moved.
+    schedule_date      date,
+    is_driver_changed  boolean NOT NULL DEFAULT false,
+    is_start_changed   boolean NOT NULL DEFAULT false,
+    passenger_changes  jsonb NOT NULL DEFAULT '[]',
     start_client_id    uuid,
     started_at         timestamptz,
     end_client_id      uuid,
@@ -36,6 +41,7 @@ CREATE TABLE trips (
     FOREIGN KEY (org_id, driver_id) REFERENCES users
 );
 CREATE UNIQUE INDEX trips_one_in_progress ON trips (org_id, driver_id) WHERE state = 'InProgress';
+CREATE UNIQUE INDEX trips_one_per_schedule_date ON trips (org_id, schedule_date, route_id);
 CREATE INDEX ON trips (org_id, date DESC, planned_start, id);
 CREATE INDEX ON trips (org_id, driver_id, date);
 CREATE INDEX ON trips (org_id, route_id, date);

@@ -1,0 +1,36 @@
+package service
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"daylift/server/internal/domain"
+)
+
+// changePlan runs change in a transaction under lockPlan, and tells the organisation to refetch after the commit.
+func (s *Service) changePlan(ctx context.Context, orgID uuid.UUID, change func(tx *gorm.DB) error) error {
+	err := s.db(ctx).Transaction(func(tx *gorm.DB) error {
+		if _, err := lockPlan(tx, orgID); err != nil {
+			return err
+		}
+		return change(tx)
+	})
+	if err == nil {
+		s.publishPlanChange(orgID)
+	}
+	return err
+}
+
+// checkDriver returns an error unless driverID is an active driver of orgID. field names driverID in the request.
+func checkDriver(tx *gorm.DB, orgID, driverID uuid.UUID, field string) error {
+	user, err := findByID[domain.User](tx, orgID, driverID)
+	if err != nil {
+		return err
+	}
+	if user.Role != domain.RoleDriver || !user.Active {
+		return domain.Errorf(domain.CodeInvalidDriver, "%s %s is not an active driver", field, driverID).WithField(field)
+	}
+	return nil
+}

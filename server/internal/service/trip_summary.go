@@ -1,0 +1,123 @@
+package service
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"daylift/server/internal/domain"
+)
+
+// ListTrips returns one page of trips, latest date first and then by planned start. A driver gets only their own.
+func (s *Service) ListTrips(ctx context.Context, caller domain.Principal, filter domain.TripFilter, request domain.PageRequest) (domain.Page[domain.TripSummary], error) {
+	query := filterTrips(s.db(ctx), caller, filter).Order("date DESC, planned_start, id")
+	page, err := findPage(query, request, getTripPageKey, filterTripsAfterKey)
+	if err != nil {
+		return domain.Page[domain.TripSummary]{}, err
+	}
+	summaries, err := s.loadTripSummaries(s.db(ctx), caller, page.Items)
+	return domain.Page[domain.TripSummary]{Items: summaries, NextCursor: page.NextCursor}, err
+}
+
+func filterTrips(db *gorm.DB, caller domain.Principal, filter domain.TripFilter) *gorm.DB {
+	selection := db.Where("TRUE")
+	if filter.Date != nil {
+		selection = selection.Where("date = ?", *filter.Date)
+	}
+	if filter.StartDate != nil {
+		selection = selection.Where("date >= ?", *filter.StartDate)
+	}
+	if filter.EndDate != nil {
+		selection = selection.Where("date <= ?", *filter.EndDate)
+	}
+	if filter.State != nil {
+		selection = selection.Where("state = ?", *filter.State)
+	}
+	if filter.IncludeOpen {
+		selection = selection.Or("is_open")
+	}
+
+	query := scopeToOrganisation(db, caller.OrgID).Where(selection)
+	if caller.Role == domain.RoleDriver {
+		query = query.Where("driver_id = ?", caller.UserID)
+	}
+	if filter.DriverID != nil {
+		query = query.Where("driver_id = ?", *filter.DriverID)
+	}
+	if filter.PassengerID != nil {
+		query = query.Where("id IN (SELECT trip_id FROM passenger_trip_statuses WHERE org_id = ? AND passenger_id = ?)", caller.OrgID, *filter.PassengerID)
+	}
+	return query
+}
+
+// getTripPageKey holds the wall-clock date and time as if they were UTC, which has no gaps.
+func getTripPageKey(trip domain.Trip) pageKey {
+	return pageKey{At: trip.Date.At(trip.PlannedStart, time.UTC), ID: trip.ID}
+}
+
+func filterTripsAfterKey(query *gorm.DB, key pageKey) *gorm.DB {
+	date := domain.NewDate(key.At)
+	return query.Where("date <= ? AND (date < ? OR (planned_start, id) > (?, ?))", date, date, key.At.Format("15:04"), key.ID)
+}
+
+// loadTripSummaries returns the summaries of trips, in their order, with at most four queries.
+func (s *Service) loadTripSummaries(db *gorm.DB, caller domain.Principal, trips []domain.Trip) ([]domain.TripSummary, error) {
+	summaries := make([]domain.TripSummary, len(trips))
+	if len(trips) == 0 {
+		return summaries, nil
+	}
+	summaryByTripID := make(map[uuid.UUID]*domain.TripSummary, len(trips))
+	var tripIDs, driverIDs, openTripIDs []uuid.UUID
+	for index, trip := range trips {
+		summaries[index].Trip = trip
+		summaryByTripID[trip.ID] = &summaries[index]
+		tripIDs, driverIDs = append(tripIDs, trip.ID), append(driverIDs, trip.DriverID)
+		if trip.IsOpen {
+			openTripIDs = append(openTripIDs, trip.ID)
+		}
+	}
+
+	var drivers []domain.User
+	if err := scopeToOrganisation(db, caller.OrgID).Find(&drivers, matchAnyID("id", driverIDs)).Error; err != nil {
+		return nil, err
+	}
+	driverByID := indexByID(drivers, func(driver domain.User) uuid.UUID { return driver.ID })
+	for index := range summaries {
+		summaries[index].Driver = driverByID[summaries[index].DriverID]
+	}
+
+	var statuses []domain.PassengerTripStatus
+	if err := scopeToOrganisation(db, caller.OrgID).Order("trip_id, passenger_id").Find(&statuses, matchAnyID("trip_id", tripIDs)).Error; err != nil {
+		return nil, err
+	}
+	for _, status := range statuses {
+		summary := summaryByTripID[status.TripID]
+		summary.Statuses = append(summary.Statuses, status)
+	}
+
+	var flaggedTripIDs []uuid.UUID
+	err := scopeToOrganisation(db, caller.OrgID).Model(&domain.VerificationEvent{}).Where(matchAnyID("trip_id", tripIDs)).
+		Where("flags <> '[]' OR refusal_code IS NOT NULL").Pluck("trip_id", &flaggedTripIDs).Error
+	if err != nil {
+		return nil, err
+	}
+	for _, tripID := range flaggedTripIDs {
+		summaryByTripID[tripID].FlaggedEventCount++
+	}
+
+	if len(openTripIDs) == 0 {
+		return summaries, nil
+	}
+	var positions []domain.DriverPosition
+	if err := scopeToOrganisation(db, caller.OrgID).Find(&positions, matchAnyID("trip_id", openTripIDs)).Error; err != nil {
+		return nil, err
+	}
+	for _, position := range positions {
+		summary := summaryByTripID[position.TripID]
+		summary.Position = &position
+		summary.DelayMinutes = position.DelayMinutes(summary.Trip, caller.Location, s.now())
+	}
+	return summaries, nil
+}
