@@ -49,6 +49,18 @@ type User struct {
 	DisabledNoticeKinds List[NoticeKind]
 	PushID              *string
 	Active              bool
+	// Deleted marks a row without personal data, kept because trip records refer to it.
+	Deleted bool
+}
+
+// SignInCode is the keyed hash of a code that was sent to Email.
+type SignInCode struct {
+	ID           int64
+	Email        string
+	CodeHash     []byte
+	CreatedAt    time.Time
+	FailureCount int
+	Used         bool
 }
 
 // Session is one sign-in. Deleting it revokes its token.

@@ -31,6 +31,11 @@ type Passenger struct {
 	Active        bool
 }
 
+// NewPassenger returns an active passenger who attends every day and has a new QR token.
+func NewPassenger(orgID, id uuid.UUID) Passenger {
+	return Passenger{OrgID: orgID, ID: id, AttendanceDays: WeekdaysFromMonday, QRToken: new(GenerateQRToken()), Active: true}
+}
+
 // Contact is a person to call about a passenger.
 type Contact struct {
 	Name         string `json:"name"`

@@ -22,6 +22,7 @@ CREATE TABLE users (
     disabled_notice_kinds jsonb NOT NULL DEFAULT '[]',
     push_id               text,
     active                boolean NOT NULL DEFAULT true,
+    deleted               boolean NOT NULL DEFAULT false,
     PRIMARY KEY (org_id, id),
     CONSTRAINT users_email_unique UNIQUE (email, org_id)
 );
@@ -35,3 +36,15 @@ CREATE TABLE sessions (
     FOREIGN KEY (org_id, user_id) REFERENCES users ON DELETE CASCADE
 );
 CREATE INDEX ON sessions (org_id, user_id);
+
+-- A code belongs to an address, which may be in no organisation yet.
+-- Rows outlive their code because the hourly and daily limits count them.
+CREATE TABLE sign_in_codes (
+    id            bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+    email         text NOT NULL,
+    code_hash     bytea NOT NULL,
+    created_at    timestamptz NOT NULL,
+    failure_count integer NOT NULL DEFAULT 0,
+    used          boolean NOT NULL DEFAULT false
+);
+CREATE INDEX ON sign_in_codes (email, created_at);
