@@ -3800,6 +3800,9 @@ components:
           type: string
         tripType:
           $ref: '#/components/schemas/RouteType'
+        tripDate:
+          type: string
+          format: date
         at:
           type: string
           format: date-time

@@ -17,7 +17,11 @@ type job struct {
 }
 
 func listJobs(useCases *service.Service) []job {
-	return []job{}
+	return []job{
+		{"deliver mail", "@every 1s", useCases.DeliverMail},
+		{"create progress notices", "@every 10s", useCases.CreateProgressNotices},
+		{"delete expired notices", "@hourly", useCases.DeleteExpiredNotices},
+	}
 }
 
 func startJobs(ctx context.Context, useCases *service.Service, log *slog.Logger) (*cron.Cron, error) {

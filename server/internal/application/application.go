@@ -10,6 +10,7 @@ import (
 	"daylift/server/internal/config"
 	"daylift/server/internal/database"
 	"daylift/server/internal/httpapi"
+	"daylift/server/internal/push"
 	"daylift/server/internal/service"
 )
 
@@ -43,6 +44,17 @@ func New(ctx context.Context, options Options) (*Application, error) {
 		return nil, err
 	}
 
+	hub := push.NewHub(options.Log, push.DefaultTimeouts)
+	broker, err := push.StartBroker(ctx, pool, options.Config.DatabaseURL, hub, options.Log)
+	if err != nil {
+		return nil, err
+	}
+	closeConnections := func() error {
+		broker.Close()
+		hub.Close()
+		return pool.Close()
+	}
+
 	useCases := service.New(service.Dependencies{
 		DB:    db,
 		Log:   options.Log,
@@ -51,15 +63,17 @@ func New(ctx context.Context, options Options) (*Application, error) {
 		JWTSecret:     []byte(options.Config.JWTSecret),
 		SignUpEnabled: options.Config.SignUpEnabled,
 
-		Mailer: options.Mailer,
+		Mailer:    options.Mailer,
+		Publisher: broker,
 	})
 	handler, err := httpapi.NewRouter(httpapi.Dependencies{
 		Service:        useCases,
+		Hub:            hub,
 		Log:            options.Log,
 		TrustedProxies: options.Config.TrustedProxies,
 	})
 	if err != nil {
 		return nil, err
 	}
-	return &Application{Handler: handler, Service: useCases, Close: pool.Close}, nil
+	return &Application{Handler: handler, Service: useCases, Close: closeConnections}, nil
 }

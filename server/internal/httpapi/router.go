@@ -13,12 +13,14 @@ import (
 
 	"daylift/server/internal/domain"
 	"daylift/server/internal/openapi"
+	"daylift/server/internal/push"
 	"daylift/server/internal/service"
 )
 
 // Dependencies is everything that the router needs from outside.
 type Dependencies struct {
 	Service        *service.Service
+	Hub            *push.Hub
 	Log            *slog.Logger
 	TrustedProxies []string
 }
@@ -28,6 +30,7 @@ type handlers struct {
 	openapi.StrictServerInterface
 
 	service *service.Service
+	hub     *push.Hub
 }
 
 // NewRouter returns the API's HTTP handler.
@@ -49,7 +52,7 @@ func NewRouter(deps Dependencies) (http.Handler, error) {
 	})
 
 	api := router.Group("", authorize(deps.Service, operations), validateRequest(operations))
-	server := openapi.NewStrictHandlerWithOptions(&handlers{service: deps.Service}, nil, openapi.StrictGinServerOptions{
+	server := openapi.NewStrictHandlerWithOptions(&handlers{service: deps.Service, hub: deps.Hub}, nil, openapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeBindingError,
 		HandlerErrorFunc:         writeError,
 		ResponseErrorHandlerFunc: writeError,

@@ -29,7 +29,8 @@ type Dependencies struct {
 	JWTSecret     []byte
 	SignUpEnabled bool
 
-	Mailer Mailer
+	Mailer    Mailer
+	Publisher Publisher
 }
 
 // Service holds every use case.
