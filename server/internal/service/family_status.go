@@ -58,7 +58,7 @@ const familyRidesSQL = `
 	JOIN passenger_trip_statuses statuses ON statuses.org_id = trips.org_id AND statuses.trip_id = trips.id
 	JOIN users ON users.org_id = trips.org_id AND users.id = trips.driver_id
 	LEFT JOIN driver_positions positions ON positions.org_id = trips.org_id AND positions.trip_id = trips.id
-	WHERE trips.org_id = @orgID AND statuses.passenger_id IN @passengerIDs
+	WHERE trips.org_id = @orgID AND statuses.passenger_id = ANY (@passengerIDs)
 		AND (trips.date BETWEEN @yesterday AND @lastDate OR trips.is_open)
 		AND (trips.date >= @today OR statuses.status = 'PickedUp' OR statuses.dropoff_at >= @midnight
 			OR (trips.date = @yesterday AND trips.state = 'InProgress' AND statuses.status = 'Pending'))
@@ -88,7 +88,7 @@ func (s *Service) GetFamilyStatus(ctx context.Context, caller domain.Principal) 
 
 	var rows []familyRideRow
 	err = db.Raw(familyRidesSQL, map[string]any{
-		"orgID": caller.OrgID, "passengerIDs": passengerIDs, "midnight": today.At("00:00", caller.Location),
+		"orgID": caller.OrgID, "passengerIDs": idArray(passengerIDs), "midnight": today.At("00:00", caller.Location),
 		"yesterday": today.AddDays(-1), "today": today, "lastDate": today.AddDays(upcomingDayCount),
 	}).Scan(&rows).Error
 	for _, row := range rows {

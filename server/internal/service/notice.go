@@ -43,7 +43,7 @@ func (s *Service) ListNotices(ctx context.Context, caller domain.Principal, requ
 // MarkNoticesRead ignores an id that is not one of the caller's unread notices.
 func (s *Service) MarkNoticesRead(ctx context.Context, caller domain.Principal, noticeIDs []uuid.UUID) error {
 	return scopeToVisibleNotices(s.db(ctx), caller.OrgID, caller.UserID).
-		Where("id IN ? AND read_at IS NULL", noticeIDs).Update("read_at", s.now()).Error
+		Where(matchAnyID("id", noticeIDs)).Where("read_at IS NULL").Update("read_at", s.now()).Error
 }
 
 // DeleteExpiredNotices removes the notices and the undelivered mail that are past their retention.

@@ -70,11 +70,7 @@ func (s *Service) loadTrackedTrips(ctx context.Context, orgID uuid.UUID) (map[uu
 		FROM driver_positions positions
 		JOIN trips ON trips.org_id = positions.org_id AND trips.id = positions.trip_id
 		WHERE positions.org_id = ? AND trips.state = 'InProgress'`, orgID).Scan(&trips).Error
-	tripsByID := make(map[uuid.UUID]trackedTripRow, len(trips))
-	for _, trip := range trips {
-		tripsByID[trip.ID] = trip
-	}
-	return tripsByID, err
+	return indexByID(trips, func(trip trackedTripRow) uuid.UUID { return trip.ID }), err
 }
 
 // loadFollowedPassengers returns the passengers of tracked trips who have a stop ahead and a family member.
