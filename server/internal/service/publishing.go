@@ -28,12 +28,14 @@ func (s *Service) AuthenticateSubscriber(ctx context.Context, token string) (dom
 	return subscriber, err
 }
 
-// publishTripChange tells the trip's drivers, the coordinators, the passengers' families and
-// the recipients of notices to refetch. It does not block.
-func (s *Service) publishTripChange(trip domain.Trip, notices []domain.Notice) {
+// publishTripChange tells the trip's drivers, the coordinators, the passengers' families and the recipients
+// of notices to refetch. A caller that loaded trip without StopSnapshot names passengerIDs. It does not block.
+func (s *Service) publishTripChange(trip domain.Trip, notices []domain.Notice, passengerIDs ...uuid.UUID) {
 	s.publishNotices(trip.OrgID, notices)
 
-	update := domain.LiveUpdate{OrgID: trip.OrgID, Kind: domain.UpdateTrip, TripID: &trip.ID, UserIDs: []uuid.UUID{trip.DriverID}}
+	update := domain.LiveUpdate{
+		OrgID: trip.OrgID, Kind: domain.UpdateTrip, TripID: &trip.ID, UserIDs: []uuid.UUID{trip.DriverID}, PassengerIDs: passengerIDs,
+	}
 	for _, former := range trip.FormerDrivers {
 		update.UserIDs = append(update.UserIDs, former.DriverID)
 	}
