@@ -28,7 +28,9 @@ type Passenger struct {
 	FaceConsentGivenBy *string
 	// FaceConsentAt is set exactly while a reference face is enrolled.
 	FaceConsentAt *time.Time
-	Active        bool
+	// HandoverRequiredChangedAt lets a drop-off from an older offline copy of a trip go without a receiver.
+	HandoverRequiredChangedAt *time.Time
+	Active                    bool
 }
 
 // NewPassenger returns an active passenger who attends every day and has a new QR token.

@@ -28,6 +28,18 @@ type StopEta struct {
 	Eta    time.Time `json:"eta"`
 }
 
+// WithReceivedAt returns the position as stored at receivedAt. When its time is corrected,
+// its ETAs move by the same amount, because they come from the same wrong clock.
+func (p DriverPosition) WithReceivedAt(receivedAt time.Time) DriverPosition {
+	at := CorrectFutureTime(p.At, receivedAt)
+	stopEtas := make(List[StopEta], len(p.StopEtas))
+	for index, stopEta := range p.StopEtas {
+		stopEtas[index] = StopEta{StopID: stopEta.StopID, Eta: at.Add(stopEta.Eta.Sub(p.At))}
+	}
+	p.At, p.ReceivedAt, p.StopEtas = at, receivedAt, stopEtas
+	return p
+}
+
 // IsFresh reports whether the position's ETAs are valid at now.
 func (p DriverPosition) IsFresh(now time.Time) bool {
 	return now.Sub(p.ReceivedAt) <= maxPositionAge

@@ -33,6 +33,8 @@ type Trip struct {
 	IsDriverChanged  bool
 	IsStartChanged   bool
 	PassengerChanges List[PassengerChange]
+	// PassengerRemovals is maintained by ReplaceStops.
+	PassengerRemovals List[PassengerRemoval]
 }
 
 // FormerDriver is a driver who was replaced on a trip.

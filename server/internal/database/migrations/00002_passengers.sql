@@ -9,6 +9,7 @@ CREATE TABLE passengers (
     driver_note           text NOT NULL DEFAULT '',
     assistance            jsonb NOT NULL DEFAULT '[]',
     handover_required     boolean NOT NULL DEFAULT false,
+    handover_required_changed_at timestamptz,
     home_address          text NOT NULL DEFAULT '',
     home_coordinates      jsonb,
     contacts              jsonb NOT NULL DEFAULT '[]',

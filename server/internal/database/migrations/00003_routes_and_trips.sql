@@ -30,6 +30,7 @@ CREATE TABLE trips (
     is_driver_changed  boolean NOT NULL DEFAULT false,
     is_start_changed   boolean NOT NULL DEFAULT false,
     passenger_changes  jsonb NOT NULL DEFAULT '[]',
+    passenger_removals jsonb NOT NULL DEFAULT '[]',
     start_client_id    uuid,
     started_at         timestamptz,
     end_client_id      uuid,
