@@ -20,6 +20,7 @@ func listJobs(useCases *service.Service) []job {
 	return []job{
 		{"deliver mail", "@every 1s", useCases.DeliverMail},
 		{"create progress notices", "@every 10s", useCases.CreateProgressNotices},
+		{"extend schedules", "@hourly", useCases.ExtendSchedules},
 		{"delete expired notices", "@hourly", useCases.DeleteExpiredNotices},
 	}
 }

@@ -2,16 +2,10 @@ package domain
 
 import (
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 )
-
-// PassengerChange puts a passenger on one trip, or takes them off it, whatever the route says.
-type PassengerChange struct {
-	PassengerID uuid.UUID `json:"passengerId"`
-	// Stop is nil for a removal. It is a full copy, so that it outlasts the route's stop with the same ID.
-	Stop *Stop `json:"stop"`
-}
 
 // Attendance says on which dates an organisation's active passengers travel.
 type Attendance struct {
@@ -19,26 +13,9 @@ type Attendance struct {
 	AbsencesByPassengerID map[uuid.UUID][]PlannedAbsence
 }
 
-// FindPassengerChange returns the trip's one-day change for passengerID.
-func (t Trip) FindPassengerChange(passengerID uuid.UUID) (change PassengerChange, isFound bool) {
-	for _, change := range t.PassengerChanges {
-		if change.PassengerID == passengerID {
-			return change, true
-		}
-	}
-	return PassengerChange{}, false
-}
-
-// ClearPassengerChange removes the trip's one-day change for passengerID.
-func (t *Trip) ClearPassengerChange(passengerID uuid.UUID) {
-	t.PassengerChanges = slices.DeleteFunc(slices.Clone(t.PassengerChanges), func(change PassengerChange) bool {
-		return change.PassengerID == passengerID
-	})
-}
-
 // FollowRoute sets the trip's name, type and stops from route, with the passengers who attend
 // on the trip's date and the trip's one-day changes.
-func (t *Trip) FollowRoute(route Route, attendance Attendance) {
+func (t *Trip) FollowRoute(route Route, attendance Attendance, now time.Time) {
 	t.Name, t.Type = route.Name, route.Type
 	weekday := t.Date.Weekday()
 	stops := slices.Clone(route.Stops)
@@ -47,12 +24,13 @@ func (t *Trip) FollowRoute(route Route, attendance Attendance) {
 			stops = addPassengerToStop(stops, route.Type, change.PassengerID, *change.Stop)
 		}
 	}
-	t.StopSnapshot = FilterStopPassengers(stops, func(passengerID uuid.UUID) bool {
+	stops = FilterStopPassengers(stops, func(passengerID uuid.UUID) bool {
 		if change, isChanged := t.FindPassengerChange(passengerID); isChanged {
 			return change.Stop != nil
 		}
 		return slices.Contains(attendance.WeekdaysByPassengerID[passengerID], weekday)
 	})
+	t.ReplaceStops(stops, now)
 }
 
 // BuildPlannedStatuses returns the statuses that trip has before it starts.

@@ -59,3 +59,10 @@ func (h *handlers) ReplaceRoute(ctx context.Context, request openapi.ReplaceRout
 	}
 	return openapi.ReplaceRoute200JSONResponse(toAPIRoute(route)), nil
 }
+
+func (h *handlers) DeleteRoute(ctx context.Context, request openapi.DeleteRouteRequestObject) (openapi.DeleteRouteResponseObject, error) {
+	if err := h.service.DeleteRoute(ctx, getCaller(ctx), request.ID); err != nil {
+		return nil, err
+	}
+	return openapi.DeleteRoute204Response{}, nil
+}

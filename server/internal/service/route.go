@@ -55,7 +55,9 @@ func (s *Service) ReplaceRoute(ctx context.Context, caller domain.Principal, rou
 // saveRoute validates and stores a coordinator's route, and applies it to its trips.
 func (s *Service) saveRoute(tx *gorm.DB, caller domain.Principal, route *domain.Route) error {
 	route.Name = strings.TrimSpace(route.Name)
+	places := make([]domain.Place, len(route.Stops))
 	for index, stop := range route.Stops {
+		places[index] = stop.Place
 		if stop.Kind == domain.StopCentre {
 			route.Stops[index].PassengerIDs = []uuid.UUID{}
 		}
@@ -72,6 +74,9 @@ func (s *Service) saveRoute(tx *gorm.DB, caller domain.Principal, route *domain.
 		}
 	}
 	if err := s.storeRoute(tx, route); err != nil {
+		return err
+	}
+	if err := saveAddresses(tx, caller.OrgID, places); err != nil {
 		return err
 	}
 	return s.syncScheduledTrips(tx, caller)

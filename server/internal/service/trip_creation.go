@@ -22,7 +22,7 @@ func (s *Service) CreateTrip(ctx context.Context, caller domain.Principal, trip 
 			if err := checkDriver(tx, caller.OrgID, trip.DriverID, "driverId"); err != nil {
 				return err
 			}
-			if err := replanTrip(tx, &trip); err != nil {
+			if err := s.replanTrip(tx, &trip); err != nil {
 				return err
 			}
 		}

@@ -43,20 +43,30 @@ func loadAttendance(tx *gorm.DB, orgID uuid.UUID, startDate domain.Date, routes 
 	return attendance, err
 }
 
-// replanTrip rebuilds one Scheduled trip from its route, and stores it with its statuses.
-func replanTrip(tx *gorm.DB, trip *domain.Trip) error {
+// loadTripPlan returns what decides the stops and statuses of one Scheduled trip.
+func loadTripPlan(db *gorm.DB, trip domain.Trip) (domain.Route, domain.Attendance, error) {
 	if trip.RouteID == nil {
-		return domain.Errorf(domain.CodeInvalidTripState, "the route of trip %s is deleted", trip.ID)
+		return domain.Route{}, domain.Attendance{}, domain.Errorf(domain.CodeInvalidTripState, "the route of trip %s is deleted", trip.ID)
 	}
-	route, err := findByID[domain.Route](tx, trip.OrgID, *trip.RouteID)
+	route, err := findByID[domain.Route](db, trip.OrgID, *trip.RouteID)
+	if err != nil {
+		return route, domain.Attendance{}, err
+	}
+	attendance, err := loadAttendance(db, trip.OrgID, trip.Date, route)
+	return route, attendance, err
+}
+
+// replanTrip rebuilds one Scheduled trip from its route, and stores it with its statuses.
+func (s *Service) replanTrip(tx *gorm.DB, trip *domain.Trip) error {
+	route, attendance, err := loadTripPlan(tx, *trip)
 	if err != nil {
 		return err
 	}
-	attendance, err := loadAttendance(tx, trip.OrgID, trip.Date, route)
-	if err != nil {
-		return err
-	}
-	trip.FollowRoute(route, attendance)
+	return s.applyTripPlan(tx, trip, route, attendance)
+}
+
+func (s *Service) applyTripPlan(tx *gorm.DB, trip *domain.Trip, route domain.Route, attendance domain.Attendance) error {
+	trip.FollowRoute(route, attendance, s.now())
 	if err := storePlannedTrips(tx, []domain.Trip{*trip}); err != nil {
 		return err
 	}
@@ -65,11 +75,14 @@ func replanTrip(tx *gorm.DB, trip *domain.Trip) error {
 
 // storePlannedTrips inserts Scheduled trips, or updates the planning columns of those that exist.
 func storePlannedTrips(tx *gorm.DB, trips []domain.Trip) error {
+	if len(trips) == 0 {
+		return nil
+	}
 	return tx.Clauses(clause.OnConflict{
 		Columns: []clause.Column{{Name: "org_id"}, {Name: "id"}},
 		DoUpdates: clause.AssignmentColumns([]string{
 			"name", "type", "driver_id", "former_drivers", "date", "planned_start",
-			"stop_snapshot", "is_driver_changed", "is_start_changed", "passenger_changes",
+			"stop_snapshot", "is_driver_changed", "is_start_changed", "passenger_changes", "passenger_removals",
 		}),
 	}).CreateInBatches(trips, planBatchSize).Error
 }

@@ -1,0 +1,72 @@
+package service
+
+import (
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"daylift/server/internal/domain"
+)
+
+type routeDate struct {
+	RouteID uuid.UUID
+	Date    domain.Date
+}
+
+// buildMissingTrips returns the repeating trips of the next domain.ScheduleDayCount days that do not exist yet.
+// Any trip of the route on a date counts as existing: a cancelled one, one moved away, or one created by hand.
+func buildMissingTrips(tx *gorm.DB, plan organisationPlan) ([]domain.Trip, error) {
+	var existing []routeDate
+	err := tx.Raw(`
+		SELECT route_id, date FROM trips WHERE org_id = @orgID AND date >= @today AND route_id IS NOT NULL
+		UNION
+		SELECT route_id, schedule_date FROM trips WHERE org_id = @orgID AND schedule_date >= @today AND route_id IS NOT NULL`,
+		map[string]any{"orgID": plan.orgID, "today": plan.today}).Scan(&existing).Error
+	if err != nil {
+		return nil, err
+	}
+	isExisting := make(map[routeDate]bool, len(existing))
+	for _, key := range existing {
+		isExisting[key] = true
+	}
+	var driverIDs []uuid.UUID
+	err = scopeToOrganisation(tx, plan.orgID).Model(&domain.User{}).Where("role = ? AND active", domain.RoleDriver).Pluck("id", &driverIDs).Error
+	if err != nil {
+		return nil, err
+	}
+
+	var trips []domain.Trip
+	for _, route := range plan.routes {
+		if route.Schedule == nil || !slices.Contains(driverIDs, route.Schedule.DriverID) {
+			continue
+		}
+		for dayOffset := range domain.ScheduleDayCount {
+			date := plan.today.AddDays(dayOffset)
+			if !route.RunsOn(date, plan.closureDates) || isExisting[routeDate{route.ID, date}] {
+				continue
+			}
+			if trip := route.BuildRepeatingTrip(date); !trip.IsOverdue(plan.location, plan.now) {
+				trips = append(trips, plan.applyToTrip(trip, route))
+			}
+		}
+	}
+	return trips, nil
+}
+
+// withdrawTrips deletes Scheduled trips that the plan no longer has. It cancels, and so tells the families of,
+// a trip of today, which an offline driver may have started, and one with one-day passenger changes.
+func (s *Service) withdrawTrips(tx *gorm.DB, orgID uuid.UUID, trips []domain.Trip, today domain.Date) error {
+	var deletedTripIDs []uuid.UUID
+	for _, trip := range trips {
+		if trip.Date > today && len(trip.PassengerChanges) == 0 {
+			deletedTripIDs = append(deletedTripIDs, trip.ID)
+		} else if _, err := s.cancelLockedTrip(tx, &trip, today); err != nil {
+			return err
+		}
+	}
+	if len(deletedTripIDs) == 0 {
+		return nil
+	}
+	return scopeToOrganisation(tx, orgID).Delete(&domain.Trip{}, matchAnyID("id", deletedTripIDs)).Error
+}
