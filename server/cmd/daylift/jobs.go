@@ -22,6 +22,9 @@ func listJobs(useCases *service.Service) []job {
 		{"create progress notices", "@every 10s", useCases.CreateProgressNotices},
 		{"extend schedules", "@hourly", useCases.ExtendSchedules},
 		{"delete expired notices", "@hourly", useCases.DeleteExpiredNotices},
+		{"mail alerts", "@every 15s", useCases.MailAlerts},
+		{"delete stale positions", "@every 1m", useCases.DeleteStalePositions},
+		{"delete expired face matches", "@hourly", useCases.DeleteExpiredFaceMatches},
 	}
 }
 

@@ -13,7 +13,6 @@ const (
 	// NotStartedThreshold is how long after its planned start a Scheduled trip raises an alert.
 	NotStartedThreshold = 10 * time.Minute
 	noContactThreshold  = 5 * time.Minute
-	lateAlertMinutes    = 15
 )
 
 // Alert is a condition of a trip that needs the attention of a coordinator.
@@ -55,9 +54,7 @@ type MailedAlert struct {
 
 // TripRecords is what the server knows about the progress of a trip.
 type TripRecords struct {
-	Trip                Trip
-	Statuses            []PassengerTripStatus
-	Position            *DriverPosition
+	TripSummary
 	RefusedEvents       []VerificationEvent
 	LastEventReceivedAt time.Time
 }
@@ -92,7 +89,7 @@ func (r TripRecords) listVehicleAlerts(location *time.Location, now time.Time) (
 	if now.Sub(lastContactAt) >= noContactThreshold {
 		alerts = append(alerts, newAlert(AlertNoContact, trip.ID.String(), lastContactAt).withMinutesUntil(now))
 	}
-	if delay := r.Position.DelayMinutes(trip, location, now); delay != nil && *delay > lateAlertMinutes {
+	if delay := r.DelayMinutes; delay != nil && time.Duration(*delay)*time.Minute > maxDelayWithoutNotice {
 		// The key holds the planned start, so that an acknowledgement outlasts the next position.
 		alert := newAlert(AlertRunningLate, trip.ID.String(), plannedStart)
 		alert.At, alert.Minutes = r.Position.At, delay

@@ -39,19 +39,7 @@ func (t *Trip) ReplaceStops(stops []Stop, now time.Time) {
 // RestorePassenger puts a removed passenger back on their former stop, which it adds if the trip no longer has it.
 func (t *Trip) RestorePassenger(passengerID uuid.UUID) {
 	removal, _ := t.findRemoval(passengerID)
-	stops := slices.Clone(t.StopSnapshot)
-	index := slices.IndexFunc(stops, func(stop Stop) bool { return stop.ID == removal.Stop.ID })
-	if index < 0 {
-		index = len(stops)
-		if t.Type == RouteMorning {
-			// The centre stays last.
-			index--
-		}
-		stops = slices.Insert(stops, index, removal.Stop)
-		stops[index].PassengerIDs = nil
-	}
-	stops[index].PassengerIDs = append(slices.Clone(stops[index].PassengerIDs), passengerID)
-	t.ReplaceStops(stops, removal.RemovedAt)
+	t.ReplaceStops(addPassengerToStop(t.StopSnapshot, t.Type, passengerID, removal.Stop), removal.RemovedAt)
 }
 
 func (t Trip) findRemoval(passengerID uuid.UUID) (PassengerRemoval, bool) {
