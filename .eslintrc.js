@@ -50,6 +50,8 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
+  // React Native's sources are Flow, which the import plugin cannot parse.
+  settings: { 'import/ignore': ['node_modules'] },
   ignorePatterns: ['*.generated.ts', 'android', 'ios', 'test-results'],
   rules: { 'no-void': ['error', { allowAsStatement: true }] },
   overrides: [

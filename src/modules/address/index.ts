@@ -1,0 +1,3 @@
+export type AddressParamList = { AddressImport: undefined };
+const EmptyScreen = (): null => null;
+export const addressScreens = { AddressImport: EmptyScreen };

@@ -1,0 +1,4 @@
+export type HistoryParamList = { TripRecord: { tripId: string } };
+const EmptyScreen = (): null => null;
+export const historyScreens = { TripRecord: EmptyScreen };
+export const HistoryScreen = EmptyScreen;

@@ -1,0 +1,128 @@
+import type { ReactElement } from 'react';
+import { createUseStyles, radii, spacing } from '../theme';
+import { AppText } from './app-text.component';
+import { Icon, type IconName } from './icon.component';
+import { Row } from './layout.component';
+import { Touchable } from './touchable.component';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+interface ChoiceChipProps extends Omit<Choice<string>, 'value'> {
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function ChoiceChip({
+  label,
+  icon,
+  role,
+  isSelected,
+  onPress,
+}: ChoiceChipProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'textSecondary';
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Row gap="xs" style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <AppText variant="label" color={color}>
+          {label}
+        </AppText>
+      </Row>
+    </Touchable>
+  );
+}
+
+interface FilterChipsProps<Value> {
+  choices: Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Exactly one chip is selected. */
+export function FilterChips<Value extends string>({
+  choices,
+  value,
+  onChange,
+}: FilterChipsProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row role="radiogroup" gap="none" isWrapping style={styles.group}>
+      {choices.map(choice => (
+        <ChoiceChip
+          key={choice.value}
+          role="radio"
+          label={choice.label}
+          icon={choice.icon}
+          isSelected={choice.value === value}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+interface ToggleChipsProps<Value> {
+  choices: Choice<Value>[];
+  values: Value[];
+  onChange: (values: Value[]) => void;
+}
+
+/** Any number of chips are selected. `onChange` gets the values in the order of `choices`. */
+export function ToggleChips<Value extends string>({
+  choices,
+  values,
+  onChange,
+}: ToggleChipsProps<Value>): ReactElement {
+  const styles = useStyles();
+  const toggleValue = (toggled: Value): void =>
+    onChange(
+      choices
+        .map(choice => choice.value)
+        .filter(value =>
+          value === toggled ? !values.includes(value) : values.includes(value),
+        ),
+    );
+  return (
+    <Row gap="none" isWrapping style={styles.group}>
+      {choices.map(choice => (
+        <ChoiceChip
+          key={choice.value}
+          role="checkbox"
+          label={choice.label}
+          icon={choice.icon}
+          isSelected={values.includes(choice.value)}
+          onPress={() => toggleValue(choice.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createUseStyles(colors => ({
+  group: { columnGap: spacing.sm },
+  target: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+  },
+  chip: {
+    minHeight: 40,
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderRadius: radii.round,
+    backgroundColor: colors.neutralFill,
+  },
+  selected: { backgroundColor: colors.primary },
+}));

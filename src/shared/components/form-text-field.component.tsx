@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+import { TextField, type TextFieldProps } from './text-field.component';
+
+interface FormTextFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A `TextField` bound to a react-hook-form field. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+}
