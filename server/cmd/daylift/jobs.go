@@ -18,6 +18,7 @@ type job struct {
 
 func listJobs(useCases *service.Service) []job {
 	return []job{
+		{"delete expired credentials", "@hourly", useCases.DeleteExpiredCredentials},
 		{"deliver mail", "@every 1s", useCases.DeliverMail},
 		{"create progress notices", "@every 10s", useCases.CreateProgressNotices},
 		{"extend schedules", "@hourly", useCases.ExtendSchedules},

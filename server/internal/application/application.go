@@ -10,6 +10,7 @@ import (
 	"daylift/server/internal/config"
 	"daylift/server/internal/database"
 	"daylift/server/internal/httpapi"
+	"daylift/server/internal/photo"
 	"daylift/server/internal/push"
 	"daylift/server/internal/service"
 )
@@ -32,6 +33,10 @@ type Application struct {
 
 // New connects to the database, migrates it and builds the HTTP handler.
 func New(ctx context.Context, options Options) (*Application, error) {
+	photos, err := photo.NewStore(options.Config.PhotoDirectory)
+	if err != nil {
+		return nil, err
+	}
 	db, err := database.Open(options.Config.DatabaseURL, options.Log)
 	if err != nil {
 		return nil, err
@@ -64,12 +69,14 @@ func New(ctx context.Context, options Options) (*Application, error) {
 		SignUpEnabled: options.Config.SignUpEnabled,
 
 		Mailer:    options.Mailer,
+		Photos:    photos,
 		Publisher: broker,
 	})
 	handler, err := httpapi.NewRouter(httpapi.Dependencies{
 		Service:        useCases,
 		Hub:            hub,
 		Log:            options.Log,
+		Clock:          options.Clock,
 		TrustedProxies: options.Config.TrustedProxies,
 	})
 	if err != nil {

@@ -30,6 +30,10 @@ func (h *handlers) UpdateCurrentUser(ctx context.Context, request openapi.Update
 	return openapi.UpdateCurrentUser200JSONResponse(toAPICurrentUser(user)), err
 }
 
+func (h *handlers) DeleteCurrentUser(ctx context.Context, _ openapi.DeleteCurrentUserRequestObject) (openapi.DeleteCurrentUserResponseObject, error) {
+	return openapi.DeleteCurrentUser204Response{}, h.service.DeleteCurrentUser(ctx, getCaller(ctx))
+}
+
 func toAPICurrentUser(user service.CurrentUser) openapi.CurrentUser {
 	organisation := user.Organisation
 	return openapi.CurrentUser{

@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"time"
 
 	"github.com/gin-gonic/gin"
 	"github.com/klauspost/compress/gzhttp"
@@ -22,6 +23,7 @@ type Dependencies struct {
 	Service        *service.Service
 	Hub            *push.Hub
 	Log            *slog.Logger
+	Clock          func() time.Time
 	TrustedProxies []string
 }
 
@@ -51,7 +53,7 @@ func NewRouter(deps Dependencies) (http.Handler, error) {
 		writeError(c, domain.Errorf(domain.CodeNotFound, "no operation has this method and path"))
 	})
 
-	api := router.Group("", authorize(deps.Service, operations), validateRequest(operations))
+	api := router.Group("", limitSignInRate(deps.Clock), authorize(deps.Service, operations), validateRequest(operations))
 	server := openapi.NewStrictHandlerWithOptions(&handlers{service: deps.Service, hub: deps.Hub}, nil, openapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeBindingError,
 		HandlerErrorFunc:         writeError,

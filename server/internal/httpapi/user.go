@@ -18,7 +18,7 @@ func (h *handlers) ListUsers(ctx context.Context, _ openapi.ListUsersRequestObje
 func (h *handlers) CreateUser(ctx context.Context, request openapi.CreateUserRequestObject) (openapi.CreateUserResponseObject, error) {
 	body := request.Body
 	user, err := h.service.CreateUser(ctx, getCaller(ctx), service.UserCreation{
-		ID:                 valueOrZero(body.ID),
+		ID:                 idOrNew(body.ID),
 		Email:              body.Email,
 		DisplayName:        body.DisplayName,
 		Role:               domain.Role(body.Role),
@@ -26,6 +26,19 @@ func (h *handlers) CreateUser(ctx context.Context, request openapi.CreateUserReq
 		LinkedPassengerIDs: valueOrZero(body.LinkedPassengerIds),
 	})
 	return openapi.CreateUser201JSONResponse(toAPIUser(user)), err
+}
+
+func (h *handlers) UpdateUser(ctx context.Context, request openapi.UpdateUserRequestObject) (openapi.UpdateUserResponseObject, error) {
+	body := request.Body
+	user, err := h.service.UpdateUser(ctx, getCaller(ctx), request.ID, service.UserUpdate{
+		Email:              body.Email,
+		DisplayName:        body.DisplayName,
+		Role:               (*domain.Role)(body.Role),
+		Phone:              body.Phone,
+		LinkedPassengerIDs: body.LinkedPassengerIds,
+		Active:             body.Active,
+	})
+	return openapi.UpdateUser200JSONResponse(toAPIUser(user)), err
 }
 
 func (h *handlers) InviteFamilyMember(ctx context.Context, request openapi.InviteFamilyMemberRequestObject) (openapi.InviteFamilyMemberResponseObject, error) {

@@ -35,7 +35,7 @@ func (s *Service) InviteFamilyMember(ctx context.Context, caller domain.Principa
 			return stored.Error
 		}
 		if stored.RowsAffected == 0 {
-			creation := UserCreation{Email: email, DisplayName: invitation.DisplayName, Phone: invitation.Phone, Role: domain.RoleFamily}
+			creation := UserCreation{ID: uuid.New(), Email: email, DisplayName: invitation.DisplayName, Phone: invitation.Phone, Role: domain.RoleFamily}
 			if user, err = s.insertUser(tx, caller, organisation, creation); err != nil {
 				return err
 			}
@@ -46,6 +46,7 @@ func (s *Service) InviteFamilyMember(ctx context.Context, caller domain.Principa
 	if err != nil {
 		return PassengerView{}, err
 	}
+	s.publishAccessChange(caller.OrgID, user.ID)
 	s.publishPlanChange(caller.OrgID)
 	return s.GetPassenger(ctx, caller, passengerID)
 }

@@ -1,8 +1,8 @@
 package service
 
 import (
-	"cmp"
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -24,27 +24,31 @@ type PassengerFields struct {
 	HomeCoordinates **domain.Coordinates
 	Contacts        *domain.List[domain.Contact]
 	AttendanceDays  *domain.List[domain.Weekday]
+	// Active set to false archives the passenger.
+	Active *bool
 }
 
-func (f PassengerFields) applyTo(passenger *domain.Passenger) error {
+func (f PassengerFields) applyTo(passenger *domain.Passenger, now time.Time) error {
 	setIfPresent(&passenger.Name, f.Name)
 	setIfPresent(&passenger.Reference, f.Reference)
 	setIfPresent(&passenger.Notes, f.Notes)
 	setIfPresent(&passenger.DriverNote, f.DriverNote)
 	setIfPresent(&passenger.Assistance, f.Assistance)
-	setIfPresent(&passenger.HandoverRequired, f.HandoverRequired)
 	setIfPresent(&passenger.HomeAddress, f.HomeAddress)
 	setIfPresent(&passenger.HomeCoordinates, f.HomeCoordinates)
 	setIfPresent(&passenger.Contacts, f.Contacts)
 	setIfPresent(&passenger.AttendanceDays, f.AttendanceDays)
+	setIfPresent(&passenger.Active, f.Active)
+	if f.HandoverRequired != nil && *f.HandoverRequired != passenger.HandoverRequired {
+		passenger.HandoverRequired, passenger.HandoverRequiredChangedAt = *f.HandoverRequired, &now
+	}
 	return passenger.Normalize()
 }
 
-// CreatePassenger stores a passenger with a QR token. A zero passengerID is replaced
-// by a new one, and a repeated one returns the stored passenger.
+// CreatePassenger stores a passenger with a QR token. A repeated passengerID returns the stored passenger.
 func (s *Service) CreatePassenger(ctx context.Context, caller domain.Principal, passengerID uuid.UUID, fields PassengerFields) (PassengerView, error) {
-	passenger := domain.NewPassenger(caller.OrgID, cmp.Or(passengerID, uuid.New()))
-	if err := fields.applyTo(&passenger); err != nil {
+	passenger := domain.NewPassenger(caller.OrgID, passengerID)
+	if err := fields.applyTo(&passenger, s.now()); err != nil {
 		return PassengerView{}, err
 	}
 	err := s.withOrganisationLock(ctx, caller, func(tx *gorm.DB, _ domain.Organisation) error {
@@ -62,13 +66,17 @@ func (s *Service) CreatePassenger(ctx context.Context, caller domain.Principal, 
 
 // UpdatePassenger changes an active passenger.
 func (s *Service) UpdatePassenger(ctx context.Context, caller domain.Principal, passengerID uuid.UUID, fields PassengerFields) (PassengerView, error) {
+	isArchived := false
 	err := s.withOrganisationLock(ctx, caller, func(tx *gorm.DB, _ domain.Organisation) error {
 		passenger, err := lockActivePassenger(tx, caller.OrgID, passengerID)
 		if err != nil {
 			return err
 		}
-		if err := fields.applyTo(&passenger); err != nil {
+		if err := fields.applyTo(&passenger, s.now()); err != nil {
 			return err
+		}
+		if isArchived = !passenger.Active; isArchived {
+			return s.archivePassenger(tx, caller, passenger)
 		}
 		if err := updateAllColumns(tx, caller.OrgID, &passenger); err != nil {
 			return describeReferenceConflict(err)
@@ -80,6 +88,9 @@ func (s *Service) UpdatePassenger(ctx context.Context, caller domain.Principal, 
 	})
 	if err != nil {
 		return PassengerView{}, err
+	}
+	if isArchived {
+		s.logPhotoDeletionError(ctx, s.deps.Photos.DeletePassengerPhotos(caller.OrgID, passengerID))
 	}
 	s.publishPlanChange(caller.OrgID)
 	return s.GetPassenger(ctx, caller, passengerID)

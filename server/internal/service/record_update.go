@@ -34,7 +34,7 @@ func sortByName[T any](caller domain.Principal, records []T, getName func(T) str
 // which serialises checks that span rows, such as that a coordinator remains.
 func (s *Service) withOrganisationLock(ctx context.Context, caller domain.Principal, change func(tx *gorm.DB, organisation domain.Organisation) error) error {
 	return s.db(ctx).Transaction(func(tx *gorm.DB) error {
-		organisation, err := findOrganisation(tx.Clauses(forUpdate), caller.OrgID)
+		organisation, err := lockPlan(tx, caller.OrgID)
 		if err != nil {
 			return err
 		}

@@ -30,6 +30,7 @@ type Dependencies struct {
 	SignUpEnabled bool
 
 	Mailer    Mailer
+	Photos    PhotoStore
 	Publisher Publisher
 }
 

@@ -1,7 +1,6 @@
 package service
 
 import (
-	"cmp"
 	"context"
 
 	"github.com/google/uuid"
@@ -16,7 +15,7 @@ type UserView struct {
 	LinkedPassengerIDs []uuid.UUID
 }
 
-// UserCreation describes a person to add. A zero ID is replaced by a new one.
+// UserCreation describes a person to add.
 type UserCreation struct {
 	ID                 uuid.UUID
 	Email              string
@@ -71,7 +70,7 @@ func (s *Service) CreateUser(ctx context.Context, caller domain.Principal, creat
 func (s *Service) insertUser(tx *gorm.DB, caller domain.Principal, organisation domain.Organisation, creation UserCreation) (domain.User, error) {
 	user := domain.User{
 		OrgID:        caller.OrgID,
-		ID:           cmp.Or(creation.ID, uuid.New()),
+		ID:           creation.ID,
 		Email:        creation.Email,
 		DisplayName:  creation.DisplayName,
 		Role:         creation.Role,

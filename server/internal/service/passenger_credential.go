@@ -1,0 +1,61 @@
+package service
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"daylift/server/internal/domain"
+)
+
+// ReplaceQRToken gives the passenger a new QR token, which invalidates their printed card.
+func (s *Service) ReplaceQRToken(ctx context.Context, caller domain.Principal, passengerID uuid.UUID) (PassengerView, error) {
+	return s.changePassenger(ctx, caller, passengerID, func(passenger *domain.Passenger) {
+		passenger.SetQRToken(new(domain.GenerateQRToken()), s.now())
+	})
+}
+
+// BindNFCUID makes nfcUID the passenger's NFC card. The refusal of a card in use names its holder.
+func (s *Service) BindNFCUID(ctx context.Context, caller domain.Principal, passengerID uuid.UUID, nfcUID string) (PassengerView, error) {
+	nfcUID, err := domain.NormalizeNFCUID(nfcUID)
+	if err != nil {
+		return PassengerView{}, err
+	}
+	view, err := s.changePassenger(ctx, caller, passengerID, func(passenger *domain.Passenger) {
+		passenger.SetNFCUID(&nfcUID, s.now())
+	})
+	if !violatesConstraint(err, "passengers_nfc_uid_unique") {
+		return view, err
+	}
+	var names []string
+	err = scopeToOrganisation(s.db(ctx), caller.OrgID).Model(&domain.Passenger{}).Where("nfc_uid = ?", nfcUID).Pluck("name", &names).Error
+	if err != nil {
+		return view, err
+	}
+	return view, domain.Errorf(domain.CodeNFCUIDInUse, "nfcUid is bound to another passenger").WithField("nfcUid").WithNames(names)
+}
+
+// UnbindNFCUID removes the passenger's NFC card.
+func (s *Service) UnbindNFCUID(ctx context.Context, caller domain.Principal, passengerID uuid.UUID) (PassengerView, error) {
+	return s.changePassenger(ctx, caller, passengerID, func(passenger *domain.Passenger) {
+		passenger.SetNFCUID(nil, s.now())
+	})
+}
+
+// changePassenger applies change to a locked, active passenger and tells drivers to refetch.
+func (s *Service) changePassenger(ctx context.Context, caller domain.Principal, passengerID uuid.UUID, change func(*domain.Passenger)) (PassengerView, error) {
+	err := s.db(ctx).Transaction(func(tx *gorm.DB) error {
+		passenger, err := lockActivePassenger(tx, caller.OrgID, passengerID)
+		if err != nil {
+			return err
+		}
+		change(&passenger)
+		return updateAllColumns(tx, caller.OrgID, &passenger)
+	})
+	if err != nil {
+		return PassengerView{}, err
+	}
+	s.publishPlanChange(caller.OrgID)
+	return s.GetPassenger(ctx, caller, passengerID)
+}
