@@ -1,0 +1,41 @@
+import { useState, type ReactElement } from 'react';
+import { demoLogins } from '../../demo/logins';
+import { getLoginToken } from './backend';
+
+export function LoginSection({
+  phoneWindow,
+}: {
+  phoneWindow: Window;
+}): ReactElement {
+  const [errorMessage, setErrorMessage] = useState('');
+
+  async function switchUser(email: string): Promise<void> {
+    try {
+      const token = await getLoginToken(email);
+      // As on a new installation, the app keeps nothing of the former user.
+      localStorage.clear();
+      phoneWindow.deviceController.setState({ token, cachedPhotos: {} });
+      phoneWindow.location.reload();
+      setErrorMessage('');
+    } catch (error) {
+      setErrorMessage(String(error));
+    }
+  }
+
+  return (
+    <section>
+      <h2>Test logins</h2>
+      <div className="row">
+        {Object.values(demoLogins).map(email => (
+          <button key={email} onClick={() => switchUser(email)}>
+            {email}
+          </button>
+        ))}
+        <button onClick={() => phoneWindow.location.reload()}>
+          Restart the app
+        </button>
+      </div>
+      {errorMessage && <p role="alert">{errorMessage}</p>}
+    </section>
+  );
+}
