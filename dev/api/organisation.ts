@@ -41,8 +41,9 @@ export interface PassengerFields extends Partial<PassengerCreation> {
   face?: LocalFile;
 }
 
-export interface TripFields
-  extends Partial<Pick<TripCreation, 'date' | 'plannedStart'>> {
+export interface TripFields extends Partial<
+  Pick<TripCreation, 'date' | 'plannedStart'>
+> {
   /** `morning` by default. */
   type?: RouteType;
   name?: string;

@@ -24,7 +24,9 @@ function normaliseEmail(email: string): string {
 
 function insertUser(state: FakeState, creation: UserCreation): StoredUser {
   const email = normaliseEmail(creation.email);
-  if (state.users.some(user => user.email === email && user.id !== creation.id)) {
+  if (
+    state.users.some(user => user.email === email && user.id !== creation.id)
+  ) {
     throw new Refusal('email_in_use', { field: 'email' });
   }
   return insertOnce(state.users, {
@@ -43,7 +45,10 @@ function insertUser(state: FakeState, creation: UserCreation): StoredUser {
 function requestCode({ state, body }: Call<CodeRequest>): void {
   const to = normaliseEmail(body.email);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  state.codesByEmail.set(to, { code, expiresAt: Date.now() + CODE_LIFETIME_MS });
+  state.codesByEmail.set(to, {
+    code,
+    expiresAt: Date.now() + CODE_LIFETIME_MS,
+  });
   const id = state.mail.length + 1;
   state.mail.push({ id, to, subject: code, text: code, html: code });
 }

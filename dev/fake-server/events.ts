@@ -36,7 +36,9 @@ function findRefusalCode(
   event: EventCreation,
 ): ErrorCode | undefined {
   const passenger = findById(state.passengers, event.passengerId);
-  const status = trip.statuses.find(entry => entry.passengerId === passenger.id);
+  const status = trip.statuses.find(
+    entry => entry.passengerId === passenger.id,
+  );
   const { method, action, credential } = event;
   if (trip.state === 'Scheduled' || trip.state === 'Completed') {
     return 'invalid_trip_state';

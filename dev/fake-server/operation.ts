@@ -1,8 +1,4 @@
-import type {
-  ApiError,
-  ErrorCode,
-  Role,
-} from '../../src/core/api.generated';
+import type { ApiError, ErrorCode, Role } from '../../src/core/api.generated';
 import type { FakeState, StoredUser } from './state';
 
 export interface Call<Body = unknown> {

@@ -38,7 +38,10 @@ export class FakeState {
   events: VerificationEvent[] = [];
   notices: StoredNotice[] = [];
   mail: CaughtMail[] = [];
-  readonly codesByEmail = new Map<string, { code: string; expiresAt: number }>();
+  readonly codesByEmail = new Map<
+    string,
+    { code: string; expiresAt: number }
+  >();
   readonly userIdsByToken = new Map<string, string>();
   readonly photosByPassengerId = new Map<string, Blob>();
   readonly faceScoresByClientId = new Map<string, number>();

@@ -26,7 +26,11 @@ function describeDriver(
   driverId: string,
 ): Pick<Trip, 'driverId' | 'driverName' | 'driverPhone'> {
   const driver = findById(state.users, driverId);
-  return { driverId, driverName: driver.displayName, driverPhone: driver.phone };
+  return {
+    driverId,
+    driverName: driver.displayName,
+    driverPhone: driver.phone,
+  };
 }
 
 function createTrip({ state, body }: Call<TripCreation>): Trip {

@@ -64,7 +64,10 @@ function recordPosition(call: Call<PositionUpdate>): void {
   if (!isTripOpen(trip)) {
     throw new Refusal('invalid_trip_state');
   }
-  if (trip.position && Date.parse(call.body.at) < Date.parse(trip.position.at)) {
+  if (
+    trip.position &&
+    Date.parse(call.body.at) < Date.parse(trip.position.at)
+  ) {
     return;
   }
   const receivedAt = new Date().toISOString();

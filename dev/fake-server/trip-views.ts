@@ -11,7 +11,10 @@ import { findById, Refusal, type Call } from './operation';
 import type { FakeState, StoredTrip } from './state';
 
 export function getToday(state: FakeState): string {
-  return moment.tz(state.organisation.timezone).locale('en').format('YYYY-MM-DD');
+  return moment
+    .tz(state.organisation.timezone)
+    .locale('en')
+    .format('YYYY-MM-DD');
 }
 
 /** Finds the trip of the call's path. A driver reaches only their own. */

@@ -9,6 +9,7 @@ import {
 import type { AppStateStatus } from 'react-native';
 import { App } from '../../src/app';
 import type { Account } from '../api/account';
+import { describeInstallation } from '../api/installation';
 import {
   createOrganisation,
   type OrganisationOptions,
@@ -82,7 +83,10 @@ function createDeviceDriver(controller: DeviceController): DeviceDriver {
 export async function createAppHarness(
   options: Partial<OrganisationOptions> = {},
 ): Promise<AppHarness> {
-  jest.useFakeTimers({ now: START_TIME, doNotFake: ['nextTick', 'queueMicrotask'] });
+  jest.useFakeTimers({
+    now: START_TIME,
+    doNotFake: ['nextTick', 'queueMicrotask'],
+  });
   await AsyncStorage.clear();
   const server = new FakeServer();
   const controller = new DeviceController({ timezone: TIMEZONE });
@@ -104,7 +108,10 @@ export async function createAppHarness(
     }),
     device: createDeviceDriver(controller),
     renderApp: async (account, setup) => {
-      const token = (await account?.getSession())?.token ?? null;
+      const { token, storageEntries } = await describeInstallation(
+        await account?.getSession(),
+      );
+      await AsyncStorage.setMany(storageEntries);
       controller.setState({ token, ...setup });
       await mountApp();
     },

@@ -29,12 +29,14 @@ export function connectNetInfo(controller: DeviceController): void {
 export function connectAppState(): (status: AppStateStatus) => void {
   const listeners = new Set<(status: AppStateStatus) => void>();
   AppState.currentState = 'active';
-  jest.mocked(AppState.addEventListener).mockImplementation((type, listener) => {
-    if (type === 'change') {
-      listeners.add(listener);
-    }
-    return { remove: () => listeners.delete(listener) };
-  });
+  jest
+    .mocked(AppState.addEventListener)
+    .mockImplementation((type, listener) => {
+      if (type === 'change') {
+        listeners.add(listener);
+      }
+      return { remove: () => listeners.delete(listener) };
+    });
 
   return status => {
     AppState.currentState = status;

@@ -1,7 +1,12 @@
 import { expect, type Page, type Route } from '@playwright/test';
 import type { Account } from '../../dev/api/account';
 import { API_PATH } from '../../dev/api/backend';
-import { internalError, matchesRequest, type RequestPattern } from '../../dev/api/request-pattern';
+import { describeInstallation } from '../../dev/api/installation';
+import {
+  internalError,
+  matchesRequest,
+  type RequestPattern,
+} from '../../dev/api/request-pattern';
 import { DEVICE_STORAGE_KEY } from '../../dev/preview/device-storage';
 import { DeviceDriver } from '../../dev/stand-ins/device-driver';
 import type { DeviceSetup } from '../../dev/stand-ins/device-state';
@@ -41,16 +46,18 @@ export class Phone {
 
   /** Opens a new installation, signed in as `account` or else signed out. */
   async openApp(account?: Account, setup: DeviceSetup = {}): Promise<void> {
-    const token = (await account?.getSession())?.token;
-    const device = { ...this.baseSetup, token, ...setup };
+    const { token, storageEntries } = await describeInstallation(
+      await account?.getSession(),
+    );
+    const device = JSON.stringify({ ...this.baseSetup, token, ...setup });
     // The app must not run while its storage is replaced.
     await this.page.goto(new URL(`${API_PATH}/healthz`, this.appUrl).href);
     await this.page.evaluate(
-      ({ key, value }) => {
+      entries => {
         localStorage.clear();
-        localStorage.setItem(key, value);
+        Object.assign(localStorage, entries);
       },
-      { key: DEVICE_STORAGE_KEY, value: JSON.stringify(device) },
+      { ...storageEntries, [DEVICE_STORAGE_KEY]: device },
     );
     await this.page.goto(this.appUrl);
   }

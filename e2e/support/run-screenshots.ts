@@ -5,9 +5,9 @@ const VARIANT_OPTION = '--variant=';
 
 const args = process.argv.slice(2);
 const hasVariant = args.some(arg => arg.startsWith(VARIANT_OPTION));
-const playwrightArgs = (hasVariant ? args : [...args, `${VARIANT_OPTION}*`]).map(
-  arg => arg.replace(VARIANT_OPTION, '--project=screenshots-'),
-);
+const playwrightArgs = (
+  hasVariant ? args : [...args, `${VARIANT_OPTION}*`]
+).map(arg => arg.replace(VARIANT_OPTION, '--project=screenshots-'));
 
 const { status } = spawnSync('playwright', ['test', ...playwrightArgs], {
   stdio: 'inherit',

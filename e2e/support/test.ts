@@ -54,7 +54,9 @@ export const test = base.extend<HarnessOptions & Fixtures>({
   // client of its own behind the preview's proxy, from the documentation range.
   // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
   extraHTTPHeaders: ({}, use) =>
-    use({ 'X-Forwarded-For': `2001:db8:${randomInt(9999)}:${randomInt(9999)}::1` }),
+    use({
+      'X-Forwarded-For': `2001:db8:${randomInt(9999)}:${randomInt(9999)}::1`,
+    }),
 
   backend: ({ baseURL, extraHTTPHeaders }, use) =>
     use(createPreviewBackend(baseURL!, extraHTTPHeaders)),

@@ -1,7 +1,7 @@
 import type { Place, TripPassenger } from '../../../src/core/api.generated';
 import { createPreviewBackend } from '../../api/backend';
 import { createApiClient, readData, withId } from '../../api/client';
-import { signIn } from '../../api/sign-in';
+import { signIn, type ApiSession } from '../../api/sign-in';
 
 export const backend = createPreviewBackend(window.location.origin);
 
@@ -44,15 +44,15 @@ export async function loadCurrentTrip(
 }
 
 /** Reuses a valid token, because the server sends only 5 codes an hour to an address. */
-export async function getLoginToken(email: string): Promise<string> {
-  const savedToken = sessionStorage.getItem(email);
-  if (savedToken) {
-    const { data } = await createApiClient(backend, savedToken).GET('/users/me');
-    if (data) {
-      return savedToken;
+export async function getLoginSession(email: string): Promise<ApiSession> {
+  const token = sessionStorage.getItem(email);
+  if (token) {
+    const api = createApiClient(backend, token);
+    if ((await api.GET('/users/me')).response.ok) {
+      return { token, api };
     }
   }
-  const { token } = await signIn(backend, { email });
-  sessionStorage.setItem(email, token);
-  return token;
+  const session = await signIn(backend, { email });
+  sessionStorage.setItem(email, session.token);
+  return session;
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
+import { describeInstallation } from '../../api/installation';
 import { demoLogins } from '../../demo/logins';
-import { getLoginToken } from './backend';
+import { getLoginSession } from './backend';
 
 export function LoginSection({
   phoneWindow,
@@ -11,9 +12,12 @@ export function LoginSection({
 
   async function switchUser(email: string): Promise<void> {
     try {
-      const token = await getLoginToken(email);
+      const { token, storageEntries } = await describeInstallation(
+        await getLoginSession(email),
+      );
       // As on a new installation, the app keeps nothing of the former user.
       localStorage.clear();
+      Object.assign(localStorage, storageEntries);
       phoneWindow.deviceController.setState({ token, cachedPhotos: {} });
       phoneWindow.location.reload();
       setErrorMessage('');
