@@ -8,6 +8,7 @@ import (
 	"pgregory.net/rapid"
 
 	"daylift/server/internal/domain"
+	"daylift/server/internal/propertytest"
 )
 
 var firstEventTime = time.Date(2027, time.January, 11, 12, 30, 0, 0, time.UTC)
