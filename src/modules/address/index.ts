@@ -1,3 +1,3 @@
-export type AddressParamList = { AddressImport: undefined };
-const EmptyScreen = (): null => null;
-export const addressScreens = { AddressImport: EmptyScreen };
+export { type AddressParamList, addressScreens } from './address.routes';
+export { PlaceField } from './components/place-field.component';
+export { PlacePicker } from './components/place-picker/place-picker.component';

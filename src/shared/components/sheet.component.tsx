@@ -118,7 +118,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-function useAndroidBackButton(onPress: () => void): void {
+export function useAndroidBackButton(onPress: () => void): void {
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return;

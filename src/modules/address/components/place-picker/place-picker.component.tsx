@@ -1,0 +1,136 @@
+import { Portal } from '@gorhom/portal';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+  Button,
+  IconButton,
+  Screen,
+  SearchField,
+  TextField,
+  useAndroidBackButton,
+} from '../../../../shared/components';
+import { maxLengths } from '../../../../shared/i18n/field-rules';
+import { createUseStyles, spacing } from '../../../../shared/theme';
+import { formatCoordinates } from '../../coordinates';
+import { PinMap } from './pin-map.component';
+import {
+  type PlacePickerOptions,
+  usePlacePickerViewModel,
+} from './place-picker.view-model';
+import { SearchResults } from './search-results.component';
+
+interface PlacePickerProps extends PlacePickerOptions {
+  title: string;
+  onClear?: () => void;
+  /** Also called before `onConfirm` and `onClear`. */
+  onClose: () => void;
+}
+
+/** Open while mounted. It covers the screen, because a sheet would take the map's pan gesture. */
+export function PlacePicker(props: PlacePickerProps): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
+  useAndroidBackButton(props.onClose);
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={props.title}
+        style={StyleSheet.absoluteFill}
+      >
+        <PickerContent {...props} />
+      </View>
+    </Portal>
+  );
+}
+
+function PickerContent({
+  title,
+  initialValue,
+  nearby,
+  onConfirm,
+  onClear,
+  onClose,
+}: PlacePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const picker = usePlacePickerViewModel({
+    initialValue,
+    nearby,
+    onConfirm: place => {
+      onClose();
+      onConfirm(place);
+    },
+  });
+  const isSearching = picker.query.trim() !== '';
+  return (
+    <Screen
+      title={title}
+      hasBackButton={false}
+      actions={
+        <>
+          {onClear && (
+            <IconButton
+              icon="trash-outline"
+              label={t('address.picker.clear')}
+              onPress={() => {
+                onClose();
+                onClear();
+              }}
+            />
+          )}
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </>
+      }
+      footer={
+        !isSearching && (
+          <>
+            <TextField
+              label={t('address.picker.address')}
+              hint={picker.pin && formatCoordinates(picker.pin)}
+              error={picker.addressError}
+              value={picker.address}
+              onChangeText={picker.setAddress}
+              maxLength={maxLengths.address}
+              autoCapitalize="words"
+              autoCorrect={false}
+            />
+            <Button
+              label={t('address.picker.confirm')}
+              icon="checkmark"
+              onPress={picker.confirmPlace}
+            />
+          </>
+        )
+      }
+    >
+      <View style={styles.searchBar}>
+        <SearchField
+          placeholder={t('address.picker.search')}
+          value={picker.query}
+          onChangeText={picker.setQuery}
+        />
+      </View>
+      {isSearching ? (
+        <SearchResults picker={picker} onLeave={onClose} />
+      ) : (
+        <PinMap picker={picker} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createUseStyles(colors => ({
+  searchBar: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));
