@@ -4,6 +4,7 @@ package main
 import (
 	"context"
 	"errors"
+	"fmt"
 	"log/slog"
 	"net/http"
 	"os"
@@ -15,6 +16,7 @@ import (
 
 	"daylift/server/internal/application"
 	"daylift/server/internal/config"
+	"daylift/server/internal/face"
 	"daylift/server/internal/mail"
 )
 
@@ -40,7 +42,15 @@ func runServer(log *slog.Logger) error {
 	if err != nil {
 		return err
 	}
-	app, err := application.New(ctx, application.Options{Config: settings, Log: log, Clock: time.Now, Mailer: mailer})
+	options := application.Options{Config: settings, Log: log, Clock: time.Now, Mailer: mailer}
+	if settings.FaceModelDirectory != "" {
+		model, err := face.LoadModel(settings.FaceModelDirectory)
+		if err != nil {
+			return fmt.Errorf("FACE_MODEL_DIRECTORY: %w", err)
+		}
+		options.FaceAnalyser = face.NewAnalyser(model)
+	}
+	app, err := application.New(ctx, options)
 	if err != nil {
 		return err
 	}

@@ -21,6 +21,8 @@ type Options struct {
 	Log    *slog.Logger
 	Clock  func() time.Time
 	Mailer service.Mailer
+	// FaceAnalyser is nil to disable face matching.
+	FaceAnalyser service.FaceAnalyser
 }
 
 // Application is a migrated, wired server that does not listen yet.
@@ -68,9 +70,10 @@ func New(ctx context.Context, options Options) (*Application, error) {
 		JWTSecret:     []byte(options.Config.JWTSecret),
 		SignUpEnabled: options.Config.SignUpEnabled,
 
-		Mailer:    options.Mailer,
-		Photos:    photos,
-		Publisher: broker,
+		Mailer:       options.Mailer,
+		Photos:       photos,
+		Publisher:    broker,
+		FaceAnalyser: options.FaceAnalyser,
 	})
 	handler, err := httpapi.NewRouter(httpapi.Dependencies{
 		Service:        useCases,

@@ -16,5 +16,6 @@ type FaceMatch struct {
 	PassengerID uuid.UUID
 	DriverID    uuid.UUID
 	Score       float64
+	FaceFound   bool
 	CreatedAt   time.Time
 }

@@ -33,7 +33,7 @@ func (s *Service) GetCurrentUser(ctx context.Context, caller domain.Principal) (
 		return CurrentUser{}, err
 	}
 	organisation, err := findOrganisation(s.db(ctx), caller.OrgID)
-	return CurrentUser{User: user, Organisation: organisation}, err
+	return CurrentUser{User: user, Organisation: organisation, FaceMatchingAvailable: s.deps.FaceAnalyser != nil}, err
 }
 
 // UpdateCurrentUser changes the caller's own profile and preferences.

@@ -49,8 +49,10 @@ func (s *Service) archivePassenger(tx *gorm.DB, caller domain.Principal, passeng
 		return domain.Errorf(domain.CodePassengerOnBoard, "passenger %s is on board", passenger.ID).WithNames([]string{passenger.Name})
 	}
 
-	passenger.Active = false
-	passenger.PhotoVersion, passenger.FaceConsentAt, passenger.FaceConsentGivenBy = nil, nil, nil
+	if err := eraseFace(tx, &passenger); err != nil {
+		return err
+	}
+	passenger.Active, passenger.PhotoVersion = false, nil
 	passenger.SetQRToken(nil, s.now())
 	passenger.SetNFCUID(nil, s.now())
 	if err := updateAllColumns(tx, caller.OrgID, &passenger); err != nil {

@@ -32,6 +32,8 @@ type Dependencies struct {
 	Mailer    Mailer
 	Photos    PhotoStore
 	Publisher Publisher
+	// FaceAnalyser is nil when face matching is not configured.
+	FaceAnalyser FaceAnalyser
 }
 
 // Service holds every use case.

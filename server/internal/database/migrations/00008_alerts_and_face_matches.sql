@@ -28,6 +28,7 @@ CREATE TABLE face_matches (
     passenger_id uuid NOT NULL,
     driver_id    uuid NOT NULL,
     score        double precision NOT NULL,
+    face_found   boolean NOT NULL DEFAULT true,
     created_at   timestamptz NOT NULL,
     PRIMARY KEY (org_id, client_id),
     FOREIGN KEY (org_id, passenger_id) REFERENCES passengers ON DELETE CASCADE,
