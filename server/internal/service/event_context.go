@@ -24,12 +24,7 @@ func newUnassignedDriverError(tripID uuid.UUID) error {
 
 // lockEventContext locks the event's trip and reads the records that decide its outcome.
 func lockEventContext(tx *gorm.DB, caller domain.Principal, event domain.VerificationEvent) (domain.EventContext, error) {
-	tripQuery := tx
-	if event.Action != domain.ActionDropoff {
-		// The stops are most of the row, and only a drop-off depends on them.
-		tripQuery = tx.Omit("stop_snapshot")
-	}
-	trip, err := lockDriverTrip(tripQuery, caller, event.TripID)
+	trip, err := lockDriverTrip(selectEventTripColumns(tx, event), caller, event.TripID)
 	if err != nil {
 		return domain.EventContext{}, err
 	}
@@ -45,6 +40,18 @@ func lockEventContext(tx *gorm.DB, caller domain.Principal, event domain.Verific
 		eventContext.FaceScore = &matches[0].Score
 	}
 	return eventContext, err
+}
+
+// selectEventTripColumns reads only what event depends on. The stops are most of a trip's row,
+// so StopSnapshot holds at most one: the stop of a drop-off.
+func selectEventTripColumns(tx *gorm.DB, event domain.VerificationEvent) *gorm.DB {
+	const columns = "org_id, id, type, date, state, driver_id, former_drivers, passenger_removals"
+	if event.Action != domain.ActionDropoff || event.StopID == nil {
+		return tx.Select(columns)
+	}
+	return tx.Select(columns+`, (
+		SELECT coalesce(jsonb_agg(stop), '[]') FROM jsonb_array_elements(stop_snapshot) AS stop WHERE stop->>'id' = ?
+	) AS stop_snapshot`, event.StopID.String())
 }
 
 // loadPassengerContext reads the passenger's credentials and status in one query.

@@ -66,7 +66,15 @@ func (s *Service) archivePassenger(tx *gorm.DB, caller domain.Principal, passeng
 
 // deleteUnreferencedPassenger keeps the row if a record, such as a refused event, still refers to it.
 func deleteUnreferencedPassenger(tx *gorm.DB, passenger domain.Passenger) error {
-	err := tx.Transaction(func(savepoint *gorm.DB) error {
+	// An offline driver may still hold a trip from before the passenger's removal, and pick them up.
+	var removalCount int64
+	err := scopeToOrganisation(tx, passenger.OrgID).Model(&domain.Trip{}).Where("state <> ?", domain.TripCompleted).
+		Where("passenger_removals @> jsonb_build_array(jsonb_build_object('passengerId', ?::text))", passenger.ID.String()).
+		Count(&removalCount).Error
+	if err != nil || removalCount > 0 {
+		return err
+	}
+	err = tx.Transaction(func(savepoint *gorm.DB) error {
 		return scopeToOrganisation(savepoint, passenger.OrgID).Delete(&passenger).Error
 	})
 	if pgError, isPgError := errors.AsType[*pgconn.PgError](err); isPgError && pgError.Code == foreignKeyViolation {
