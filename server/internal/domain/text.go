@@ -34,7 +34,7 @@ func NormalizeName(field, name string) (string, error) {
 
 // FoldText returns the words of text in lower case, without accents or punctuation, for comparison.
 func FoldText(text string) string {
-	return CollapseSpaces(strings.Map(func(character rune) rune {
+	folded := strings.Map(func(character rune) rune {
 		switch {
 		case unicode.Is(unicode.Mn, character), character == '\'', character == '’':
 			return -1
@@ -43,5 +43,6 @@ func FoldText(text string) string {
 		default:
 			return ' '
 		}
-	}, norm.NFD.String(text)))
+	}, norm.NFD.String(text))
+	return norm.NFC.String(CollapseSpaces(folded))
 }

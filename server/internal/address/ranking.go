@@ -1,0 +1,65 @@
+package address
+
+import (
+	"cmp"
+	"slices"
+	"strings"
+)
+
+// maxQueryWords bounds the work of one search. Later words are ignored.
+const maxQueryWords = 10
+
+// StreetMatch is a street that fits a query. A lower Cost is a better fit.
+type StreetMatch struct {
+	Street string `json:"street"`
+	Cost   int    `json:"cost"`
+}
+
+// RankStreets returns, best first, at most limit streets in which every word of query is a word,
+// a prefix or a slight misspelling. The query and the streets are in the form of Key.Street.
+func RankStreets(query string, streets []string, limit int) []StreetMatch {
+	queryWords := strings.Fields(query)
+	queryWords = queryWords[:min(len(queryWords), maxQueryWords)]
+	// Streets share most of their words, so each distinct word is compared once.
+	costCaches := make([]map[string]int, len(queryWords))
+	for index := range costCaches {
+		costCaches[index] = map[string]int{}
+	}
+
+	var matches []StreetMatch
+	for _, street := range streets {
+		cost := 0
+		for index := 0; index < len(queryWords) && cost < mismatchCost; index++ {
+			cost += getStreetCost(queryWords[index], index, street, costCaches[index])
+		}
+		if cost < mismatchCost {
+			matches = append(matches, StreetMatch{Street: street, Cost: cost})
+		}
+	}
+	slices.SortFunc(matches, func(left, right StreetMatch) int {
+		if left.Cost != right.Cost {
+			return left.Cost - right.Cost
+		}
+		return cmp.Compare(left.Street, right.Street)
+	})
+	return matches[:min(len(matches), limit)]
+}
+
+// getStreetCost returns the cost of the word of street that fits queryWord best. A word at another
+// index costs one more, which ranks Cambridge Street above the other streets of Cambridge.
+func getStreetCost(queryWord string, queryIndex int, street string, costByWord map[string]int) int {
+	bestCost, wordIndex := mismatchCost, 0
+	for word := range strings.SplitSeq(street, " ") {
+		cost, isCached := costByWord[word]
+		if !isCached {
+			cost = getWordCost(queryWord, word)
+			costByWord[word] = cost
+		}
+		if wordIndex != queryIndex {
+			cost++
+		}
+		bestCost = min(bestCost, cost)
+		wordIndex++
+	}
+	return bestCost
+}
