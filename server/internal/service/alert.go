@@ -39,7 +39,7 @@ func (s *Service) listOpenAlerts(db *gorm.DB, organisation domain.Organisation, 
 	var alerts []AlertView
 	var tripIDs []uuid.UUID
 	for _, records := range trips {
-		tripIDs = append(tripIDs, records.Trip.ID)
+		tripIDs = append(tripIDs, records.ID)
 		for _, alert := range records.ListAlerts(organisation.MaxRideMinutes, location, s.now()) {
 			alerts = append(alerts, AlertView{Alert: alert, Trip: records.TripSummary})
 		}

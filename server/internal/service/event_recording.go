@@ -88,4 +88,3 @@ func (s *Service) applyOutcome(tx *gorm.DB, eventContext domain.EventContext, ou
 	}
 	return s.createNotices(tx, trip, *content)
 }
-
