@@ -36,11 +36,11 @@ func (t *Trip) ClearPassengerChange(passengerID uuid.UUID) {
 	})
 }
 
-// AddPassenger records that passenger rides this trip from stopID. With a nil stopID they use the stop
-// that they have on the trip or on route, or else a new one at their home. FollowRoute applies the change.
-func (t *Trip) AddPassenger(passenger Passenger, stopID *uuid.UUID, route Route) error {
+// AddPassenger records that passenger rides this trip from stopID. With a nil stopID they use the first there is of
+// their stop on the trip, their stop on route, formerStop and their home. FollowRoute applies the change.
+func (t *Trip) AddPassenger(passenger Passenger, stopID *uuid.UUID, route Route, formerStop *Stop) error {
 	routeStop := findPassengerStop(route.Stops, passenger.ID)
-	stop := cmp.Or(findPassengerStop(t.StopSnapshot, passenger.ID), routeStop, buildHomeStop(passenger))
+	stop := cmp.Or(findPassengerStop(t.StopSnapshot, passenger.ID), routeStop, formerStop, buildHomeStop(passenger))
 	if stopID != nil {
 		if stop = t.FindStop(stopID); stop == nil || stop.Kind == StopCentre {
 			return Errorf(CodeNotFound, "stopId %s is not a home stop of trip %s", stopID, t.ID).WithField("stopId")

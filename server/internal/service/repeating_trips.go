@@ -1,8 +1,6 @@
 package service
 
 import (
-	"slices"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -30,17 +28,9 @@ func buildMissingTrips(tx *gorm.DB, plan organisationPlan) ([]domain.Trip, error
 	for _, key := range existing {
 		isExisting[key] = true
 	}
-	var driverIDs []uuid.UUID
-	err = scopeToOrganisation(tx, plan.orgID).Model(&domain.User{}).Where("role = ? AND active", domain.RoleDriver).Pluck("id", &driverIDs).Error
-	if err != nil {
-		return nil, err
-	}
 
 	var trips []domain.Trip
 	for _, route := range plan.routes {
-		if route.Schedule == nil || !slices.Contains(driverIDs, route.Schedule.DriverID) {
-			continue
-		}
 		for dayOffset := range domain.ScheduleDayCount {
 			date := plan.today.AddDays(dayOffset)
 			if !route.RunsOn(date, plan.closureDates) || isExisting[routeDate{route.ID, date}] {

@@ -91,12 +91,6 @@ func loadTripPassengers(tx *gorm.DB, trip domain.TripSummary) ([]domain.TripPass
 	return passengers, nil
 }
 
-func loadPassengersByID(db *gorm.DB, orgID uuid.UUID, passengerIDs []uuid.UUID) (map[uuid.UUID]domain.Passenger, error) {
-	var passengers []domain.Passenger
-	err := scopeToOrganisation(db, orgID).Find(&passengers, matchAnyID("id", passengerIDs)).Error
-	return indexByID(passengers, func(passenger domain.Passenger) uuid.UUID { return passenger.ID }), err
-}
-
 // listMissedMorningPassengerIDs returns, for an afternoon trip, who had morning trips that date and can board none of them any more.
 func listMissedMorningPassengerIDs(tx *gorm.DB, trip domain.Trip) ([]uuid.UUID, error) {
 	if trip.Type != domain.RouteAfternoon {

@@ -12,7 +12,7 @@ import (
 // TripPassengerAddition puts a passenger on a trip for one day.
 type TripPassengerAddition struct {
 	PassengerID uuid.UUID
-	// StopID is nil for the passenger's stop on the route, or else a new stop at their home.
+	// StopID is nil for the passenger's stop on the route or on the trip that they leave, or else a new stop at their home.
 	StopID *uuid.UUID
 	// FromTripID is the trip that the passenger leaves, if any.
 	FromTripID *uuid.UUID
@@ -28,8 +28,9 @@ func (s *Service) AddTripPassenger(ctx context.Context, caller domain.Principal,
 		if err := checkTripIsScheduled(*trip); err != nil {
 			return err
 		}
+		var formerStop *domain.Stop
 		if addition.FromTripID != nil {
-			if err := s.leaveTrip(tx, *addition.FromTripID, *trip, passenger.ID); err != nil {
+			if formerStop, err = s.leaveTrip(tx, *addition.FromTripID, *trip, passenger.ID); err != nil {
 				return err
 			}
 		} else if _, isChanged := trip.FindPassengerChange(passenger.ID); trip.HasPassenger(passenger.ID) && !isChanged {
@@ -39,7 +40,7 @@ func (s *Service) AddTripPassenger(ctx context.Context, caller domain.Principal,
 		if err != nil {
 			return err
 		}
-		if err := trip.AddPassenger(passenger, addition.StopID, route); err != nil {
+		if err := trip.AddPassenger(passenger, addition.StopID, route, formerStop); err != nil {
 			return err
 		}
 		return s.applyTripPlan(tx, trip, route, attendance)
@@ -56,16 +57,17 @@ func (s *Service) RemoveTripPassenger(ctx context.Context, caller domain.Princip
 	})
 }
 
-// leaveTrip takes the passenger off the trip sourceTripID, which target replaces for them.
-func (s *Service) leaveTrip(tx *gorm.DB, sourceTripID uuid.UUID, target domain.Trip, passengerID uuid.UUID) error {
+// leaveTrip takes the passenger off the trip sourceTripID, which target replaces, and returns the stop that they had.
+func (s *Service) leaveTrip(tx *gorm.DB, sourceTripID uuid.UUID, target domain.Trip, passengerID uuid.UUID) (*domain.Stop, error) {
 	source, err := findByID[domain.Trip](tx.Clauses(forUpdate), target.OrgID, sourceTripID)
 	if err != nil {
-		return err
+		return nil, err
 	}
 	if source.ID == target.ID || source.Date != target.Date || source.Type != target.Type {
-		return domain.Errorf(domain.CodeInvalidRequest, "fromTripId must be another %s trip on %s", target.Type, target.Date).WithField("fromTripId")
+		return nil, domain.Errorf(domain.CodeInvalidRequest, "fromTripId must be another %s trip on %s", target.Type, target.Date).WithField("fromTripId")
 	}
-	return s.removePassengerFromTrip(tx, &source, passengerID)
+	formerStop := source.FindHomeStop(passengerID)
+	return formerStop, s.removePassengerFromTrip(tx, &source, passengerID)
 }
 
 func (s *Service) removePassengerFromTrip(tx *gorm.DB, trip *domain.Trip, passengerID uuid.UUID) error {

@@ -79,11 +79,10 @@ func (s *Service) loadTripSummaries(db *gorm.DB, caller domain.Principal, trips 
 		}
 	}
 
-	var drivers []domain.User
-	if err := scopeToOrganisation(db, caller.OrgID).Find(&drivers, matchAnyID("id", driverIDs)).Error; err != nil {
+	driverByID, err := loadUsersByID(db, caller.OrgID, driverIDs)
+	if err != nil {
 		return nil, err
 	}
-	driverByID := indexByID(drivers, func(driver domain.User) uuid.UUID { return driver.ID })
 	for index := range summaries {
 		summaries[index].Driver = driverByID[summaries[index].DriverID]
 	}
@@ -98,7 +97,7 @@ func (s *Service) loadTripSummaries(db *gorm.DB, caller domain.Principal, trips 
 	}
 
 	var flaggedTripIDs []uuid.UUID
-	err := scopeToOrganisation(db, caller.OrgID).Model(&domain.VerificationEvent{}).Where(matchAnyID("trip_id", tripIDs)).
+	err = scopeToOrganisation(db, caller.OrgID).Model(&domain.VerificationEvent{}).Where(matchAnyID("trip_id", tripIDs)).
 		Where("flags <> '[]' OR refusal_code IS NOT NULL").Pluck("trip_id", &flaggedTripIDs).Error
 	if err != nil {
 		return nil, err
