@@ -74,7 +74,11 @@ func (s *Service) Authenticate(ctx context.Context, token string) (domain.Princi
 
 // RevokeSession ends the caller's session.
 func (s *Service) RevokeSession(ctx context.Context, caller domain.Principal) error {
-	return scopeToOrganisation(s.db(ctx), caller.OrgID).Delete(&domain.Session{}, "id = ?", caller.SessionID).Error
+	if err := scopeToOrganisation(s.db(ctx), caller.OrgID).Delete(&domain.Session{}, "id = ?", caller.SessionID).Error; err != nil {
+		return err
+	}
+	s.publishAccessChange(caller.OrgID, caller.UserID)
+	return nil
 }
 
 // createSession stores a session for user and returns its token.
