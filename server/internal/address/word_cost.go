@@ -33,7 +33,10 @@ func getWordCost(typed, stored string) int {
 	}
 	cost := getSpellingCost(typed, stored)
 	for _, expansion := range expansionsByAbbreviation[stored] {
-		cost = min(cost, getSpellingCost(typed, expansion))
+		// Without this condition, "main" would be a misspelling of the "saint" in every "St".
+		if typed[0] == expansion[0] {
+			cost = min(cost, getSpellingCost(typed, expansion))
+		}
 	}
 	return cost
 }

@@ -2,6 +2,7 @@
 package config
 
 import (
+	"errors"
 	"fmt"
 	"net"
 	"net/mail"
@@ -11,6 +12,9 @@ import (
 )
 
 const minSecretLength = 32
+
+// variableByParsedField covers the fields that are not text, because env's parse errors name only the field.
+var variableByParsedField = map[string]string{"Port": "SMTP_PORT", "SignUpEnabled": "SIGN_UP_ENABLED"}
 
 // Config is the validated environment.
 type Config struct {
@@ -37,8 +41,14 @@ type SMTP struct {
 // Load parses environment and names the first variable that is missing or invalid.
 func Load(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if parseError, isParseError := errors.AsType[env.ParseError](err); isParseError {
+		return Config{}, fmt.Errorf("%s: %w", variableByParsedField[parseError.Name], parseError.Err)
+	}
 	if err != nil {
 		return Config{}, err
+	}
+	if config.SMTP.Port == 0 {
+		return Config{}, errors.New("SMTP_PORT must be from 1 to 65535")
 	}
 	if len(config.JWTSecret) < minSecretLength {
 		return Config{}, fmt.Errorf("JWT_SECRET must be at least %d bytes", minSecretLength)
