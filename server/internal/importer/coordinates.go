@@ -5,6 +5,8 @@ import (
 	"strconv"
 	"strings"
 
+	"golang.org/x/text/width"
+
 	"daylift/server/internal/domain"
 )
 
@@ -32,7 +34,7 @@ func parseCoordinates(latitudeText, longitudeText string) (point domain.Coordina
 
 // parseDegrees reads decimal degrees with either a sign or a trailing hemisphere letter.
 func parseDegrees(text string, axis axis) (degrees float64, isValid bool) {
-	text = strings.ToUpper(decimalReplacer.Replace(strings.TrimPrefix(text, "'")))
+	text = strings.ToUpper(decimalReplacer.Replace(width.Narrow.String(strings.TrimPrefix(text, "'"))))
 	if magnitude, isNegative := strings.CutSuffix(text, axis.negativeLetter); isNegative {
 		text = "-" + magnitude
 	} else if magnitude, isPositive := strings.CutSuffix(text, axis.positiveLetter); isPositive {

@@ -22,7 +22,7 @@ func TestDaysAreParsed(t *testing.T) {
 		"L, X y V":             {"mon", "wed", "fri"},
 		"n/a":                  domain.WeekdaysFromMonday,
 	} {
-		assert.Equal(t, expected, importPassengers(t, "Name;Days\nAlma;"+text)[0].AttendanceDays, text)
+		assert.Equal(t, expected, importPassengers(t, "\uFEFFName;Days\nAlma;"+text)[0].AttendanceDays, text)
 	}
 }
 
@@ -34,6 +34,14 @@ func TestAssistanceIsParsed(t *testing.T) {
 	} {
 		assert.Equal(t, expected, importPassengers(t, "Name;Assistance\nAlma;"+text)[0].Assistance, text)
 	}
+}
+
+func TestWholeNumberWithDecimalPointIsIdentifier(t *testing.T) {
+	assert.Equal(t, "1208", importPassengers(t, "Name;Reference\nAlma;1208.0")[0].Reference)
+}
+
+func TestControlCharactersAreDropped(t *testing.T) {
+	assert.Equal(t, "Alma Ruiz", importPassengers(t, "Name\nAlma\a Ruiz")[0].Name)
 }
 
 func TestFaultyCellIsReported(t *testing.T) {

@@ -98,7 +98,7 @@ func ParsePassengers(content []byte) (PassengerFile, error) {
 func parsePassengerRow(cells record) passengerRow {
 	row := passengerRow{number: cells.row.Number}
 	row.name = row.limitLength(ColumnName, getFullName(cells), maxNameLength)
-	row.reference = row.limitLength(ColumnReference, cells.getLine(fieldReference), maxNameLength)
+	row.reference = row.limitLength(ColumnReference, cells.getIdentifier(fieldReference), maxNameLength)
 	row.address = row.limitLength(ColumnAddress, cells.getAddress(), maxAddressLength)
 	row.notes = row.limitLength(ColumnNotes, cells.getText(fieldNotes), maxNotesLength)
 	row.assistance = parseOptionalCell(&row, ColumnAssistance, cells.getLine(fieldAssistance), parseAssistance)
@@ -142,7 +142,7 @@ func (r *passengerRow) parseCoordinateCells(latitudeText, longitudeText string) 
 func (r *passengerRow) parseContactCells(cells record) {
 	r.contact.Name = r.limitLength(ColumnContactName, norm.NFC.String(cells.getLine(fieldContactName)), maxNameLength)
 	// People type an apostrophe to keep a leading zero or plus sign.
-	phone := r.limitLength(ColumnContactPhone, strings.TrimPrefix(cells.getLine(fieldContactPhone), "'"), maxPhoneLength)
+	phone := r.limitLength(ColumnContactPhone, strings.TrimPrefix(cells.getIdentifier(fieldContactPhone), "'"), maxPhoneLength)
 	r.contact.Phone = parseOptionalCell(r, ColumnContactPhone, phone, func(text string) (string, bool) {
 		return text, getDigits(text) != "" && !exponentPattern.MatchString(text)
 	})

@@ -1,8 +1,10 @@
 package importer
 
 import (
+	"regexp"
 	"slices"
 	"strings"
+	"unicode"
 
 	"daylift/server/internal/domain"
 	"daylift/server/internal/spreadsheet"
@@ -10,6 +12,9 @@ import (
 
 // emptyMarkers are what people and exports write for "no value".
 var emptyMarkers = []string{"-", "--", "–", "—", "?", "n/a", "#n/a", "null"}
+
+// wholeNumberPattern matches 12.0, which data tools write for the house number or reference 12.
+var wholeNumberPattern = regexp.MustCompile(`^(\d+)[.,]0$`)
 
 // record is a row whose cells are addressed by field.
 type record struct {
@@ -26,12 +31,24 @@ func (r record) getText(field field) string {
 	if slices.ContainsFunc(emptyMarkers, func(marker string) bool { return strings.EqualFold(marker, text) }) {
 		return ""
 	}
-	return text
+	return strings.Map(dropControlCharacter, text)
+}
+
+func dropControlCharacter(character rune) rune {
+	if unicode.IsControl(character) && !unicode.IsSpace(character) {
+		return -1
+	}
+	return character
 }
 
 // getLine is getText with white space collapsed.
 func (r record) getLine(field field) string {
 	return domain.CollapseSpaces(r.getText(field))
+}
+
+// getIdentifier is getLine for a value that may be all digits, but is no quantity.
+func (r record) getIdentifier(field field) string {
+	return wholeNumberPattern.ReplaceAllString(r.getLine(field), "$1")
 }
 
 // getNumberText is getText without the rounding of the cell's number format.
@@ -49,10 +66,10 @@ func (r record) getAddress() string {
 		return ""
 	}
 	return joinNonEmpty(", ",
-		joinNonEmpty(" ", r.getLine(fieldHouseNumber), r.getLine(fieldStreet)),
+		joinNonEmpty(" ", r.getIdentifier(fieldHouseNumber), r.getLine(fieldStreet)),
 		r.getLine(fieldUnit),
 		r.getLine(fieldCity),
-		joinNonEmpty(" ", r.getLine(fieldRegion), r.getLine(fieldPostcode)))
+		joinNonEmpty(" ", r.getLine(fieldRegion), r.getIdentifier(fieldPostcode)))
 }
 
 func joinNonEmpty(separator string, parts ...string) string {

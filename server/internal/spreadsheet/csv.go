@@ -7,7 +7,7 @@ import (
 	"io"
 	"strings"
 
-	"github.com/wlynxg/chardet"
+	"github.com/gogs/chardet"
 	"golang.org/x/net/html/charset"
 
 	"daylift/server/internal/domain"
@@ -39,7 +39,11 @@ func decodeText(content []byte) (string, error) {
 	if len(bytes.TrimSpace(content)) == 0 {
 		return "", domain.Errorf(domain.CodeEmptyFile, "file is empty")
 	}
-	reader, err := charset.NewReader(bytes.NewReader(content), "text/csv; charset="+chardet.Detect(content).Charset)
+	detected, err := chardet.NewTextDetector().DetectBest(content)
+	if err != nil {
+		return "", newUnreadableError("%v", err)
+	}
+	reader, err := charset.NewReader(bytes.NewReader(content), "text/csv; charset="+detected.Charset)
 	if err != nil {
 		return "", newUnreadableError("%v", err)
 	}
