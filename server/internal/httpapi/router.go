@@ -54,7 +54,8 @@ func NewRouter(deps Dependencies) (http.Handler, error) {
 	})
 
 	api := router.Group("", limitSignInRate(deps.Clock), authorize(deps.Service, operations), validateRequest(operations))
-	server := openapi.NewStrictHandlerWithOptions(&handlers{service: deps.Service, hub: deps.Hub}, nil, openapi.StrictGinServerOptions{
+	middlewares := []openapi.StrictMiddlewareFunc{copyContext}
+	server := openapi.NewStrictHandlerWithOptions(&handlers{service: deps.Service, hub: deps.Hub}, middlewares, openapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeBindingError,
 		HandlerErrorFunc:         writeError,
 		ResponseErrorHandlerFunc: writeError,
