@@ -17,7 +17,7 @@ func createPassengerWithHome(plan *apitest.Plan) openapi.Passenger {
 	return plan.Coordinator.CreatePassenger("Cora Webb", apitest.JSON{"homeAddress": "5 Birch Road", "homeCoordinates": apitest.JSON{"lat": 42.375, "lng": -71.099}})
 }
 
-func buildPassengerPath(trip openapi.Trip, passenger openapi.Passenger) string {
+func buildTripPassengerPath(trip openapi.Trip, passenger openapi.Passenger) string {
 	return "/trips/" + trip.ID.String() + "/passengers/" + passenger.ID.String()
 }
 
@@ -26,7 +26,7 @@ func TestAddedPassengerGetsHomeStopOnTheWay(t *testing.T) {
 	plan := apitest.CreatePlan(t)
 	// With the farthest stop first, the route passes Cora's home only once.
 	plan.EditRoute(apitest.JSON{"stops": []openapi.Stop{plan.Route.Stops[1], plan.Route.Stops[0], plan.Route.Stops[2]}})
-	path := buildPassengerPath(plan.CreateTrip(apitest.Today), createPassengerWithHome(plan))
+	path := buildTripPassengerPath(plan.CreateTrip(apitest.Today), createPassengerWithHome(plan))
 
 	trip := apitest.Decode[openapi.Trip](plan.Coordinator.Put(path, apitest.JSON{}))
 
@@ -38,7 +38,7 @@ func TestAddedPassengerGetsHomeStopOnTheWay(t *testing.T) {
 func TestRepeatedAdditionChangesNothing(t *testing.T) {
 	t.Parallel()
 	plan := apitest.CreatePlan(t)
-	path := buildPassengerPath(plan.CreateTrip(apitest.Today), createPassengerWithHome(plan))
+	path := buildTripPassengerPath(plan.CreateTrip(apitest.Today), createPassengerWithHome(plan))
 
 	first := apitest.Decode[openapi.Trip](plan.Coordinator.Put(path, apitest.JSON{}))
 
@@ -48,7 +48,7 @@ func TestRepeatedAdditionChangesNothing(t *testing.T) {
 func TestPassengerWithoutHomeNeedsStop(t *testing.T) {
 	t.Parallel()
 	plan := apitest.CreatePlan(t)
-	path := buildPassengerPath(plan.CreateTrip(apitest.Today), plan.Coordinator.CreatePassenger("Cora Webb", nil))
+	path := buildTripPassengerPath(plan.CreateTrip(apitest.Today), plan.Coordinator.CreatePassenger("Cora Webb", nil))
 
 	plan.Coordinator.Put(path, apitest.JSON{}).RequireError(http.StatusUnprocessableEntity, openapi.ErrorCodeHomeLocationRequired)
 }
@@ -57,7 +57,7 @@ func TestUsualPassengerCannotBeAddedAgain(t *testing.T) {
 	t.Parallel()
 	plan := apitest.CreatePlan(t)
 
-	response := plan.Coordinator.Put(buildPassengerPath(plan.CreateTrip(apitest.Today), plan.Ana), apitest.JSON{})
+	response := plan.Coordinator.Put(buildTripPassengerPath(plan.CreateTrip(apitest.Today), plan.Ana), apitest.JSON{})
 
 	response.RequireError(http.StatusConflict, openapi.ErrorCodePassengerAlreadyOnTrip)
 }
@@ -66,7 +66,7 @@ func TestAddedPassengerKeepsStopThatRouteLoses(t *testing.T) {
 	t.Parallel()
 	plan := apitest.CreatePlan(t)
 	cora, anaStop := plan.Coordinator.CreatePassenger("Cora Webb", nil), plan.Route.Stops[0]
-	plan.Coordinator.Put(buildPassengerPath(plan.CreateTrip(apitest.Today), cora), apitest.JSON{"stopId": anaStop.ID}).RequireSuccess()
+	plan.Coordinator.Put(buildTripPassengerPath(plan.CreateTrip(apitest.Today), cora), apitest.JSON{"stopId": anaStop.ID}).RequireSuccess()
 
 	plan.EditRoute(apitest.JSON{"stops": plan.Route.Stops[1:]})
 
@@ -77,7 +77,7 @@ func TestAddedPassengerKeepsStopThatRouteLoses(t *testing.T) {
 func TestRemovedPassengerStaysOffAfterRouteEdit(t *testing.T) {
 	t.Parallel()
 	plan := apitest.CreatePlan(t)
-	plan.Coordinator.Delete(buildPassengerPath(plan.CreateTrip(apitest.Today), plan.Ana)).RequireSuccess()
+	plan.Coordinator.Delete(buildTripPassengerPath(plan.CreateTrip(apitest.Today), plan.Ana)).RequireSuccess()
 
 	plan.EditRoute(apitest.JSON{"name": "Renamed"})
 
@@ -88,9 +88,9 @@ func TestAddingRemovedPassengerRestoresTrip(t *testing.T) {
 	t.Parallel()
 	plan := apitest.CreatePlan(t)
 	expected := plan.CreateTrip(apitest.Today)
-	plan.Coordinator.Delete(buildPassengerPath(expected, plan.Ana)).RequireSuccess()
+	plan.Coordinator.Delete(buildTripPassengerPath(expected, plan.Ana)).RequireSuccess()
 
-	plan.Coordinator.Put(buildPassengerPath(expected, plan.Ana), apitest.JSON{}).RequireSuccess()
+	plan.Coordinator.Put(buildTripPassengerPath(expected, plan.Ana), apitest.JSON{}).RequireSuccess()
 
 	assert.Equal(t, expected, plan.GetTrip())
 }
@@ -101,7 +101,7 @@ func TestMovedPassengerLeavesFirstTrip(t *testing.T) {
 	source := plan.CreateTrip(apitest.Today)
 	target := plan.Coordinator.CreateTrip(plan.Coordinator.CreateRoute(openapi.RouteTypeMorning), plan.Driver)
 
-	plan.Coordinator.Put(buildPassengerPath(target, plan.Ana), apitest.JSON{"fromTripId": source.ID}).RequireSuccess()
+	plan.Coordinator.Put(buildTripPassengerPath(target, plan.Ana), apitest.JSON{"fromTripId": source.ID}).RequireSuccess()
 
 	assert.Equal(t, []string{"Ben Clark"}, apitest.ListPassengerNames(plan.Driver.GetTrip(source.ID)))
 	assert.Equal(t, source.StopSnapshot[0].Address, plan.Driver.GetTrip(target.ID).StopSnapshot[0].Address)
@@ -113,7 +113,7 @@ func TestRefusedMoveLeavesPassengerOnFirstTrip(t *testing.T) {
 	source := plan.CreateTrip(apitest.Today)
 	target := plan.Coordinator.CreateTrip(plan.Coordinator.CreateRoute(openapi.RouteTypeMorning), plan.Driver)
 
-	response := plan.Coordinator.Put(buildPassengerPath(target, plan.Ana), apitest.JSON{"fromTripId": source.ID, "stopId": uuid.New()})
+	response := plan.Coordinator.Put(buildTripPassengerPath(target, plan.Ana), apitest.JSON{"fromTripId": source.ID, "stopId": uuid.New()})
 
 	response.RequireError(http.StatusNotFound, openapi.ErrorCodeNotFound)
 	assert.Equal(t, source, plan.GetTrip())
@@ -122,7 +122,7 @@ func TestRefusedMoveLeavesPassengerOnFirstTrip(t *testing.T) {
 func TestStartedTripRefusesPassengerChanges(t *testing.T) {
 	t.Parallel()
 	fixture := apitest.StartServer(t).CreateStartedTrip(openapi.RouteTypeMorning)
-	path := buildPassengerPath(fixture.Trip, fixture.Ana)
+	path := buildTripPassengerPath(fixture.Trip, fixture.Ana)
 
 	fixture.Coordinator.Delete(path).RequireError(http.StatusConflict, openapi.ErrorCodeInvalidTripState)
 	fixture.Coordinator.Put(path, apitest.JSON{}).RequireError(http.StatusConflict, openapi.ErrorCodeInvalidTripState)
@@ -132,7 +132,7 @@ func TestDeletedPassengerLeavesTripTheyWereAddedTo(t *testing.T) {
 	t.Parallel()
 	plan := apitest.CreatePlan(t)
 	cora := createPassengerWithHome(plan)
-	plan.Coordinator.Put(buildPassengerPath(plan.CreateTrip(apitest.Today), cora), apitest.JSON{}).RequireSuccess()
+	plan.Coordinator.Put(buildTripPassengerPath(plan.CreateTrip(apitest.Today), cora), apitest.JSON{}).RequireSuccess()
 
 	plan.Coordinator.Delete("/passengers/" + cora.ID.String()).RequireSuccess()
 
