@@ -28,6 +28,7 @@ export * from './option-row.component';
 export * from './picker-field.component';
 export * from './progress-bar.component';
 export * from './query-placeholder.component';
+export * from './query-screen.component';
 export * from './screen.component';
 export * from './scroll-body.component';
 export * from './section-header.component';
