@@ -10,7 +10,9 @@ test.each([
   ['2027-03-12', '2027-03-12T13:00:00.000Z'],
   ['2027-03-15', '2027-03-15T12:00:00.000Z'],
 ])('08:00 in New York on %s is %s', (date, expected) => {
-  expect(new Date(getInstant(date, '08:00', 'America/New_York')).toISOString()).toBe(expected);
+  expect(
+    new Date(getInstant(date, '08:00', 'America/New_York')).toISOString(),
+  ).toBe(expected);
 });
 
 test('adding days crosses the end of a year', () => {

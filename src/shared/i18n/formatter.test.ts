@@ -1,16 +1,31 @@
 import { createI18n } from './create-i18n';
 import { createFormatter } from './formatter';
 
-function buildFormatter({ language = 'en', timezone = 'America/New_York', uses24HourClock = true } = {}) {
-  return createFormatter({ t: createI18n(language).t, language, timezone, uses24HourClock });
+function buildFormatter({
+  language = 'en',
+  timezone = 'America/New_York',
+  uses24HourClock = true,
+} = {}) {
+  return createFormatter({
+    t: createI18n(language).t,
+    language,
+    timezone,
+    uses24HourClock,
+  });
 }
 
 test("an instant is shown in the organisation's time zone", () => {
-  expect(buildFormatter({ timezone: 'Australia/Sydney' }).formatTime('2027-03-14T21:00:00Z')).toBe('8:00');
+  expect(
+    buildFormatter({ timezone: 'Australia/Sydney' }).formatTime(
+      '2027-03-14T21:00:00Z',
+    ),
+  ).toBe('8:00');
 });
 
 test('a time follows the 12 hour setting', () => {
-  expect(buildFormatter({ uses24HourClock: false }).formatTimeOfDay('15:30')).toBe('3:30\u00a0pm');
+  expect(
+    buildFormatter({ uses24HourClock: false }).formatTimeOfDay('15:30'),
+  ).toBe('3:30\u00a0pm');
 });
 
 test.each([

@@ -11,5 +11,7 @@ function listPlaceholders(translations, prefix = '') {
 }
 
 test('Spanish has the same keys and placeholders as English', () => {
-  expect(Object.fromEntries(listPlaceholders(es))).toEqual(Object.fromEntries(listPlaceholders(en)));
+  expect(Object.fromEntries(listPlaceholders(es))).toEqual(
+    Object.fromEntries(listPlaceholders(en)),
+  );
 });

@@ -1,7 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../../platform/platform.context';
-import { AppText, Button, IconButton, ListGroup, ListRow, SectionHeader } from '../../../shared/components';
+import {
+  AppText,
+  Button,
+  IconButton,
+  ListGroup,
+  ListRow,
+  SectionHeader,
+} from '../../../shared/components';
 import { addDays } from '../../../shared/domain/calendar';
 import { useFormatter, useToast, useToday } from '../../../shared/hooks';
 
@@ -11,7 +18,10 @@ interface ClosureDatesFieldProps {
 }
 
 /** Lists the closures from today on. A change drops past ones, which no longer affect any trip. */
-export function ClosureDatesField({ dates, onChange }: ClosureDatesFieldProps): ReactElement {
+export function ClosureDatesField({
+  dates,
+  onChange,
+}: ClosureDatesFieldProps): ReactElement {
   const { t } = useTranslation();
   const { DateTimePicker } = usePlatform();
   const { formatDate } = useFormatter();
@@ -32,7 +42,9 @@ export function ClosureDatesField({ dates, onChange }: ClosureDatesFieldProps): 
   return (
     <>
       <SectionHeader title={t('user.organisation.closures')} />
-      <AppText variant="caption" color="textSecondary">{t('user.organisation.closuresHint')}</AppText>
+      <AppText variant="caption" color="textSecondary">
+        {t('user.organisation.closuresHint')}
+      </AppText>
       {upcomingDates.length > 0 && (
         <ListGroup>
           {upcomingDates.map(date => (
@@ -41,14 +53,35 @@ export function ClosureDatesField({ dates, onChange }: ClosureDatesFieldProps): 
               icon="calendar-outline"
               title={`${formatDate(date, 'weekday')} ${formatDate(date, 'medium')}`}
               trailing={
-                <IconButton icon="close" label={t('user.organisation.removeClosure', { date: formatDate(date) })} onPress={() => onChange(upcomingDates.filter(other => other !== date))} />
+                <IconButton
+                  icon="close"
+                  label={t('user.organisation.removeClosure', {
+                    date: formatDate(date),
+                  })}
+                  onPress={() =>
+                    onChange(upcomingDates.filter(other => other !== date))
+                  }
+                />
               }
             />
           ))}
         </ListGroup>
       )}
-      <Button label={t('user.organisation.addClosure')} icon="add" variant="tinted" isCompact onPress={() => setIsPickerOpen(true)} />
-      {isPickerOpen && <DateTimePicker mode="date" value={addDays(upcomingDates.at(-1) ?? today, 1)} onConfirm={addDate} onCancel={() => setIsPickerOpen(false)} />}
+      <Button
+        label={t('user.organisation.addClosure')}
+        icon="add"
+        variant="tinted"
+        isCompact
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="date"
+          value={addDays(upcomingDates.at(-1) ?? today, 1)}
+          onConfirm={addDate}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
     </>
   );
 }

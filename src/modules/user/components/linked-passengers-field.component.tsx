@@ -9,7 +9,10 @@ interface LinkedPassengersFieldProps {
   onChange: (passengerIds: string[]) => void;
 }
 
-export function LinkedPassengersField({ passengerIds, onChange }: LinkedPassengersFieldProps): ReactElement {
+export function LinkedPassengersField({
+  passengerIds,
+  onChange,
+}: LinkedPassengersFieldProps): ReactElement {
   const { t } = useTranslation();
   const describeError = useDescribeError();
   const { data: passengers, error } = usePassengers();
@@ -19,9 +22,15 @@ export function LinkedPassengersField({ passengerIds, onChange }: LinkedPassenge
       hint={t('user.person.passengersHint')}
       error={error && !passengers ? describeError(error) : undefined}
       placeholder={t('user.person.passengersPlaceholder')}
-      emptyMessage={passengers ? t('user.person.noPassengers') : t('common.loading')}
+      emptyMessage={
+        passengers ? t('user.person.noPassengers') : t('common.loading')
+      }
       icon="heart-outline"
-      options={(passengers ?? []).map(({ id, name, photoUrl }) => ({ value: id, label: name, leading: <Avatar name={name} photoUrl={photoUrl} size={40} /> }))}
+      options={(passengers ?? []).map(({ id, name, photoUrl }) => ({
+        value: id,
+        label: name,
+        leading: <Avatar name={name} photoUrl={photoUrl} size={40} />,
+      }))}
       values={passengerIds}
       onChange={onChange}
     />

@@ -55,6 +55,11 @@ export function useCodeEntryViewModel(email: string): CodeEntryViewModel {
             });
           } else if (apiError?.code === 'organisation_selection_required') {
             setOrganisations(apiError.organisations);
+          } else if (
+            apiError?.code === 'rate_limited' &&
+            apiError.field === 'code'
+          ) {
+            setErrorMessage(t('auth.code.exhausted'));
           } else {
             setErrorMessage(describeError(error));
           }

@@ -1,7 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { useApi } from '../../../../core/api.context';
 import type {
   CurrentUser,
   NoticeSettings,
@@ -11,11 +9,11 @@ import { useConfirm, useToast } from '../../../../shared/hooks';
 import { useAppSelector } from '../../../../store/hooks';
 import { useCurrentUser, useSession } from '../../../auth';
 import { useUnsentWriteCount } from '../../../trip';
-import { deleteCurrentUser } from '../../settings.repository';
 import {
   type LanguagePreference,
   languageSelected,
 } from '../../store/preferences.slice';
+import { useAccountDeletion } from '../../use-account-deletion.hook';
 import { useUpdateCurrentUser } from '../../use-update-current-user.hook';
 
 interface SettingsViewModel {
@@ -26,12 +24,11 @@ interface SettingsViewModel {
   selectLanguage: (language: LanguagePreference) => void;
   changeNoticeSettings: (settings: NoticeSettings) => void;
   confirmSignOut: () => Promise<void>;
-  confirmAccountDeletion: () => Promise<void>;
+  confirmAccountDeletion: () => void;
 }
 
 export function useSettingsViewModel(): SettingsViewModel {
   const { t } = useTranslation();
-  const api = useApi();
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const toast = useToast();
@@ -41,11 +38,7 @@ export function useSettingsViewModel(): SettingsViewModel {
   const unsentCount = useUnsentWriteCount();
   const language = useAppSelector(state => state.preferences.language);
   const update = useUpdateCurrentUser();
-  const deletion = useMutation({
-    mutationFn: () => deleteCurrentUser(api),
-    onSuccess: signOut,
-    onError: toast.showError,
-  });
+  const confirmAccountDeletion = useAccountDeletion();
 
   return {
     user,
@@ -72,22 +65,6 @@ export function useSettingsViewModel(): SettingsViewModel {
         await signOut();
       }
     },
-    confirmAccountDeletion: async () => {
-      if (unsentCount > 0) {
-        toast.showFailure(t('settings.deleteAccount.unsent'));
-        return;
-      }
-      const isConfirmed = await confirm({
-        title: t('settings.deleteAccount.question', { name: user.displayName }),
-        message: t(`settings.deleteAccount.message.${user.role}`, {
-          organisation: user.organisation.name,
-        }),
-        confirmLabel: t('settings.deleteAccount.label'),
-        isDestructive: true,
-      });
-      if (isConfirmed) {
-        deletion.mutate();
-      }
-    },
+    confirmAccountDeletion,
   };
 }

@@ -7,13 +7,20 @@ import { z } from 'zod';
 import { useApi } from '../../../../core/api.context';
 import type { Organisation, Place } from '../../../../core/api.generated';
 import { queryKeys } from '../../../../core/query-keys';
-import { useDiscardGuard, useInvalidatePlan, useToast } from '../../../../shared/hooks';
+import {
+  useDiscardGuard,
+  useInvalidatePlan,
+  useToast,
+} from '../../../../shared/hooks';
 import { createFieldRules } from '../../../../shared/i18n/field-rules';
 import { updateOrganisation } from '../../user.repository';
 
 const RIDE_LIMIT_RANGE = { min: 5, max: 600 };
 
-interface OrganisationValues extends Pick<Organisation, 'name' | 'timezone' | 'phone' | 'centre' | 'closureDates'> {
+interface OrganisationValues extends Pick<
+  Organisation,
+  'name' | 'timezone' | 'phone' | 'centre' | 'closureDates'
+> {
   maxRideMinutes: string;
 }
 
@@ -26,10 +33,16 @@ interface OrganisationViewModel {
 
 function isValidRideLimit(text: string): boolean {
   const minutes = Number(text);
-  return Number.isInteger(minutes) && minutes >= RIDE_LIMIT_RANGE.min && minutes <= RIDE_LIMIT_RANGE.max;
+  return (
+    Number.isInteger(minutes) &&
+    minutes >= RIDE_LIMIT_RANGE.min &&
+    minutes <= RIDE_LIMIT_RANGE.max
+  );
 }
 
-export function useOrganisationViewModel(organisation: Organisation): OrganisationViewModel {
+export function useOrganisationViewModel(
+  organisation: Organisation,
+): OrganisationViewModel {
   const { t } = useTranslation();
   const api = useApi();
   const navigation = useNavigation();
@@ -39,7 +52,10 @@ export function useOrganisationViewModel(organisation: Organisation): Organisati
   const rules = createFieldRules(t);
   const form = useForm<OrganisationValues>({
     // `values` follows a refetch, so that a cached copy never overwrites another coordinator's edit.
-    values: { ...organisation, maxRideMinutes: String(organisation.maxRideMinutes) },
+    values: {
+      ...organisation,
+      maxRideMinutes: String(organisation.maxRideMinutes),
+    },
     resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(
       z.object({
@@ -47,15 +63,26 @@ export function useOrganisationViewModel(organisation: Organisation): Organisati
         timezone: rules.requiredName,
         phone: rules.optionalPhone,
         centre: z.custom<Place>().optional(),
-        maxRideMinutes: z.string().refine(isValidRideLimit, t('user.organisation.rideLimitError', RIDE_LIMIT_RANGE)),
+        maxRideMinutes: z
+          .string()
+          .refine(
+            isValidRideLimit,
+            t('user.organisation.rideLimitError', RIDE_LIMIT_RANGE),
+          ),
         closureDates: z.array(z.string()),
       }),
     ),
   });
-  const releaseGuard = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
+  const releaseGuard = useDiscardGuard(
+    Object.keys(form.formState.dirtyFields).length > 0,
+  );
 
   const saving = useMutation({
-    mutationFn: (values: OrganisationValues) => updateOrganisation(api, organisation.id, { ...values, maxRideMinutes: Number(values.maxRideMinutes) }),
+    mutationFn: (values: OrganisationValues) =>
+      updateOrganisation(api, organisation.id, {
+        ...values,
+        maxRideMinutes: Number(values.maxRideMinutes),
+      }),
     onSuccess: saved => {
       queryClient.setQueryData(queryKeys.organisation, saved);
       void queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });

@@ -1,13 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../../navigation/route-params';
-import { Avatar, Button, CardList, EmptyState, FilterChips, ListRow, QueryPlaceholder, Screen, SearchField, StaleBanner } from '../../../../shared/components';
+import {
+  Avatar,
+  Button,
+  CardList,
+  EmptyState,
+  FilterChips,
+  ListRow,
+  QueryPlaceholder,
+  Screen,
+  SearchField,
+  StaleBanner,
+} from '../../../../shared/components';
 import { ROLES } from '../../roles';
 import { type RoleFilter, usePeopleViewModel } from './people.view-model';
 
 const ROLE_FILTERS: RoleFilter[] = ['all', ...ROLES];
 
-export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElement {
+export function PeopleScreen({
+  navigation,
+}: ScreenProps<'People'>): ReactElement {
   const { t } = useTranslation();
   const viewModel = usePeopleViewModel();
   const { query, roleFilter } = viewModel;
@@ -16,7 +29,15 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElemen
     <Screen
       title={t('user.people.title')}
       footer={
-        <Button label={t('user.people.invite')} icon="person-add" onPress={() => navigation.navigate('PersonForm', { role: roleFilter === 'all' ? undefined : roleFilter })} />
+        <Button
+          label={t('user.people.invite')}
+          icon="person-add"
+          onPress={() =>
+            navigation.navigate('PersonForm', {
+              role: roleFilter === 'all' ? undefined : roleFilter,
+            })
+          }
+        />
       }
     >
       <CardList
@@ -27,9 +48,16 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElemen
           isLoaded && (
             <>
               <StaleBanner query={query} />
-              <SearchField placeholder={t('user.people.search')} value={viewModel.searchText} onChangeText={viewModel.setSearchText} />
+              <SearchField
+                placeholder={t('user.people.search')}
+                value={viewModel.searchText}
+                onChangeText={viewModel.setSearchText}
+              />
               <FilterChips
-                choices={ROLE_FILTERS.map(value => ({ value, label: `${t(`user.people.filter.${value}`)} ${viewModel.countPeople(value)}` }))}
+                choices={ROLE_FILTERS.map(value => ({
+                  value,
+                  label: `${t(`user.people.filter.${value}`)} ${viewModel.countPeople(value)}`,
+                }))}
                 value={roleFilter}
                 onChange={viewModel.setRoleFilter}
               />
@@ -37,7 +65,15 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElemen
           )
         }
         placeholder={
-          isLoaded ? <EmptyState icon="people" title={t('user.people.emptyTitle')} message={t('user.people.emptyMessage')} /> : <QueryPlaceholder query={query} />
+          isLoaded ? (
+            <EmptyState
+              icon="people"
+              title={t('user.people.emptyTitle')}
+              message={t('user.people.emptyMessage')}
+            />
+          ) : (
+            <QueryPlaceholder query={query} />
+          )
         }
         renderItem={person => (
           <ListRow
@@ -45,7 +81,9 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElemen
             title={person.displayName}
             color={person.active ? undefined : 'textMuted'}
             subtitle={`${person.active ? t(`common.role.${person.role}`) : t('user.people.deactivated')} · ${person.email}`}
-            onPress={() => navigation.navigate('PersonForm', { userId: person.id })}
+            onPress={() =>
+              navigation.navigate('PersonForm', { userId: person.id })
+            }
           />
         )}
       />

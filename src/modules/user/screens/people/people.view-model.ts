@@ -21,11 +21,19 @@ export function usePeopleViewModel(): PeopleViewModel {
   const query = useUsers();
   const [searchText, setSearchText] = useState('');
   const [roleFilter, setRoleFilter] = useState<RoleFilter>('all');
-  const filterByRole = (filter: RoleFilter): User[] => (query.data ?? []).filter(user => filter === 'all' || user.role === filter);
-  const matches = filterByQuery(filterByRole(roleFilter), searchText, user => `${user.displayName} ${user.email}`);
+  const filterByRole = (filter: RoleFilter): User[] =>
+    (query.data ?? []).filter(user => filter === 'all' || user.role === filter);
+  const matches = filterByQuery(
+    filterByRole(roleFilter),
+    searchText,
+    user => `${user.displayName} ${user.email}`,
+  );
   return {
     query,
-    people: [...matches.filter(user => user.active), ...matches.filter(user => !user.active)],
+    people: [
+      ...matches.filter(user => user.active),
+      ...matches.filter(user => !user.active),
+    ],
     searchText,
     roleFilter,
     countPeople: filter => filterByRole(filter).length,

@@ -9,7 +9,13 @@ import { z } from 'zod';
 import { getApiError } from '../../../../core/api-error';
 import { useApi } from '../../../../core/api.context';
 import type { Role, User, UserCreation } from '../../../../core/api.generated';
-import { useConfirm, useDescribeError, useDiscardGuard, useInvalidatePlan, useToast } from '../../../../shared/hooks';
+import {
+  useConfirm,
+  useDescribeError,
+  useDiscardGuard,
+  useInvalidatePlan,
+  useToast,
+} from '../../../../shared/hooks';
 import { createFieldRules } from '../../../../shared/i18n/field-rules';
 import { ROLES } from '../../roles';
 import { createUser, updateUser } from '../../user.repository';
@@ -25,10 +31,14 @@ interface PersonFormViewModel {
   toggleActive: () => Promise<void>;
 }
 
-const isEmailError = (error: unknown): boolean => ['email_in_use', 'invalid_email'].includes(getApiError(error)?.code ?? '');
+const isEmailError = (error: unknown): boolean =>
+  ['email_in_use', 'invalid_email'].includes(getApiError(error)?.code ?? '');
 
 /** Edits `person`, or invites a new one with `initialRole`. */
-export function usePersonFormViewModel(person: User | undefined, initialRole: Role): PersonFormViewModel {
+export function usePersonFormViewModel(
+  person: User | undefined,
+  initialRole: Role,
+): PersonFormViewModel {
   const { t } = useTranslation();
   const api = useApi();
   const navigation = useNavigation();
@@ -39,7 +49,13 @@ export function usePersonFormViewModel(person: User | undefined, initialRole: Ro
   const [newId] = useState(() => generateUuid());
   const rules = createFieldRules(t);
   const form = useForm<PersonValues>({
-    defaultValues: person ?? { role: initialRole, displayName: '', email: '', phone: '', linkedPassengerIds: [] },
+    defaultValues: person ?? {
+      role: initialRole,
+      displayName: '',
+      email: '',
+      phone: '',
+      linkedPassengerIds: [],
+    },
     resolver: zodResolver(
       z.object({
         role: z.enum(ROLES),
@@ -62,7 +78,11 @@ export function usePersonFormViewModel(person: User | undefined, initialRole: Ro
 
   const saving = useMutation({
     mutationFn: async (values: PersonValues) => {
-      const fields = { ...values, linkedPassengerIds: values.role === 'family' ? values.linkedPassengerIds : [] };
+      const fields = {
+        ...values,
+        linkedPassengerIds:
+          values.role === 'family' ? values.linkedPassengerIds : [],
+      };
       if (person) {
         return updateUser(api, person.id, fields);
       }
@@ -70,25 +90,45 @@ export function usePersonFormViewModel(person: User | undefined, initialRole: Ro
       // An earlier attempt may have been stored, with earlier values, though its reply was lost.
       return hasFailedBefore ? updateUser(api, newId, fields) : created;
     },
-    onSuccess: saved => finishEditing(person ? t('common.saved') : t('user.person.invited', { name: saved.displayName })),
+    onSuccess: saved =>
+      finishEditing(
+        person
+          ? t('common.saved')
+          : t('user.person.invited', { name: saved.displayName }),
+      ),
     onError: error => {
       setHasFailedBefore(true);
       if (isEmailError(error)) {
-        form.setError('email', { message: describeError(error) }, { shouldFocus: true });
+        form.setError(
+          'email',
+          { message: describeError(error) },
+          { shouldFocus: true },
+        );
       }
     },
   });
 
   const activation = useMutation({
-    mutationFn: (user: User) => updateUser(api, user.id, { active: !user.active }),
-    onSuccess: saved => finishEditing(t(saved.active ? 'user.person.reactivated' : 'user.person.deactivated', { name: saved.displayName })),
+    mutationFn: (user: User) =>
+      updateUser(api, user.id, { active: !user.active }),
+    onSuccess: saved =>
+      finishEditing(
+        t(
+          saved.active ? 'user.person.reactivated' : 'user.person.deactivated',
+          { name: saved.displayName },
+        ),
+      ),
     onError: toast.showError,
   });
 
   const confirmDeactivation = (user: User): Promise<boolean> =>
     confirm({
       title: t('user.person.deactivateQuestion', { name: user.displayName }),
-      message: t(user.role === 'driver' ? 'user.person.deactivateDriverMessage' : 'user.person.deactivateMessage'),
+      message: t(
+        user.role === 'driver'
+          ? 'user.person.deactivateDriverMessage'
+          : 'user.person.deactivateMessage',
+      ),
       confirmLabel: t('user.person.deactivate'),
       isDestructive: true,
     });
