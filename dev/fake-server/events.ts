@@ -8,7 +8,8 @@ import type {
 } from '../../src/core/api.generated';
 import {
   applyEvent,
-  canApplyEvent,
+  findRefusal,
+  getDropoffPlace,
 } from '../../src/shared/domain/status-transition';
 import { createNotices } from './family';
 import { defineOperation, findById, Refusal, type Call } from './operation';
@@ -17,13 +18,12 @@ import { findTrip } from './trip-views';
 
 const PASSING_FACE_SCORE = 0.8;
 
-function getDropoffPlace(trip: StoredTrip, event: EventCreation): DropoffPlace {
-  if (event.dropoffLocation) {
-    return 'other';
-  }
+function findDropoffPlace(
+  trip: StoredTrip,
+  event: EventCreation,
+): DropoffPlace {
   const stop = trip.stopSnapshot.find(({ id }) => id === event.stopId);
-  const isAtCentre = stop ? stop.kind === 'centre' : trip.type === 'morning';
-  return isAtCentre ? 'centre' : 'home';
+  return getDropoffPlace(event, trip.type, stop?.kind);
 }
 
 function isOverride({ method, action }: EventCreation): boolean {
@@ -39,7 +39,7 @@ function findRefusalCode(
   const status = trip.statuses.find(
     entry => entry.passengerId === passenger.id,
   );
-  const { method, action, credential } = event;
+  const { method, credential } = event;
   if (trip.state === 'Scheduled' || trip.state === 'Completed') {
     return 'invalid_trip_state';
   }
@@ -49,26 +49,14 @@ function findRefusalCode(
   if (method === 'face' && !state.faceScoresByClientId.has(event.clientId)) {
     return 'face_match_missing';
   }
-  if (event.result === 'fail') {
-    return undefined;
-  }
-  if (
+  const isWrongCard =
     (method === 'qr' && credential !== passenger.qrToken) ||
-    (method === 'nfc' && credential !== passenger.nfcUid)
-  ) {
+    (method === 'nfc' && credential !== passenger.nfcUid);
+  if (isWrongCard && event.result === 'success') {
     return 'wrong_passenger';
   }
-  if (!canApplyEvent(status.status, action)) {
-    return 'invalid_transition';
-  }
-  if ((isOverride(event) || event.dropoffLocation) && !event.reason) {
-    return 'reason_required';
-  }
-  const isHandover =
-    action === 'dropoff' && getDropoffPlace(trip, event) === 'home';
-  return isHandover && passenger.handoverRequired && !event.receivedBy
-    ? 'receiver_required'
-    : undefined;
+  const dropoffPlace = findDropoffPlace(trip, event);
+  return findRefusal(status, event, dropoffPlace, passenger.handoverRequired);
 }
 
 function listFlags(trip: StoredTrip, event: EventCreation): EventFlag[] {
@@ -114,7 +102,7 @@ function storeEvent(call: Call<EventCreation>): VerificationEvent {
   trip.recordedClientIds.push(event.clientId);
 
   if (!stored.refusalCode) {
-    const dropoffPlace = getDropoffPlace(trip, event);
+    const dropoffPlace = findDropoffPlace(trip, event);
     trip.statuses = trip.statuses.map(status =>
       status.passengerId === event.passengerId
         ? applyEvent(status, event, dropoffPlace)

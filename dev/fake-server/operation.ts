@@ -34,6 +34,7 @@ export function defineOperation(
 const statusByCode: Partial<Record<ErrorCode, number>> = {
   forbidden: 403,
   invalid_code: 401,
+  invalid_request: 400,
   invalid_route: 422,
   not_found: 404,
   reason_required: 422,

@@ -15,10 +15,14 @@ import {
 function startTrip(call: Call<TripStart>): Trip {
   const { state, body, caller } = call;
   const trip = findTrip(call);
-  if (trip.recordedClientIds.includes(body.clientId)) {
+  if (
+    trip.recordedClientIds.includes(body.clientId) ||
+    trip.state === 'InProgress' ||
+    trip.state === 'Cancelled'
+  ) {
     return describeTrip(state, trip);
   }
-  if (trip.state !== 'Scheduled') {
+  if (trip.state === 'Completed') {
     throw new Refusal('invalid_trip_state');
   }
   const runningTrip = state.trips.find(
@@ -36,7 +40,10 @@ function startTrip(call: Call<TripStart>): Trip {
 function endTrip(call: Call<TripEnd>): Trip {
   const { state, body } = call;
   const trip = findTrip(call);
-  if (trip.recordedClientIds.includes(body.clientId)) {
+  if (
+    trip.recordedClientIds.includes(body.clientId) ||
+    trip.state === 'Cancelled'
+  ) {
     return describeTrip(state, trip);
   }
   if (trip.state !== 'InProgress') {

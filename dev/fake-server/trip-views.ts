@@ -2,11 +2,11 @@ import moment from 'moment-timezone';
 import type {
   PassengerStatus,
   PassengerTripStatus,
-  Stop,
   Trip,
   TripPassenger,
   TripSummary,
 } from '../../src/core/api.generated';
+import { listStopProgress } from '../../src/shared/domain/stop-progress';
 import { findById, Refusal, type Call } from './operation';
 import type { FakeState, StoredTrip } from './state';
 
@@ -63,15 +63,6 @@ export function describeTrip(state: FakeState, trip: StoredTrip): Trip {
   return { ...trip, isOpen, passengers, fetchedAt: new Date().toISOString() };
 }
 
-function isStopFinal(trip: StoredTrip, stop: Stop): boolean {
-  const isCentre = stop.kind === 'centre';
-  const isPickup = isCentre === (trip.type === 'afternoon');
-  const openStatuses = isPickup ? ['Pending'] : ['Pending', 'PickedUp'];
-  return trip.statuses
-    .filter(entry => isCentre || stop.passengerIds.includes(entry.passengerId))
-    .every(entry => !openStatuses.includes(entry.status));
-}
-
 export function summariseTrip(state: FakeState, trip: StoredTrip): TripSummary {
   return {
     id: trip.id,
@@ -89,8 +80,7 @@ export function summariseTrip(state: FakeState, trip: StoredTrip): TripSummary {
     position: trip.position,
     isOpen: isTripOpen(trip),
     stopCount: trip.stopSnapshot.length,
-    finalStopCount: trip.stopSnapshot.filter(stop => isStopFinal(trip, stop))
-      .length,
+    finalStopCount: listStopProgress(trip).filter(stop => stop.isFinal).length,
     statusCounts: {
       pending: filterStatuses(trip, 'Pending').length,
       pickedUp: filterStatuses(trip, 'PickedUp').length,

@@ -1,7 +1,7 @@
-import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { join } from 'node:path';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
+import { createWorkletsPlugin } from './worklets-plugin.mts';
 
 const sourceExtensions = ['.mjs', '.js', '.ts', '.jsx', '.tsx', '.json'];
 const extensions = [
@@ -12,33 +12,12 @@ const extensions = [
 /** React Native libraries publish JSX in .js files. */
 const moduleTypes = { '.js': 'jsx' } as const;
 
-/** Without this Babel plugin, an animated style never learns its dependencies. */
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  enforce: 'pre',
-  transform: {
-    filter: {
-      id: /\.[jt]sx?$/,
-      code: /['"]worklet['"]|from ['"]react-native-reanimated['"]/,
-    },
-    async handler(code, filename) {
-      const isTypeScript = /\.tsx?$/.test(filename);
-      const result = await transformAsync(code, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        parserOpts: { plugins: isTypeScript ? ['jsx', 'typescript'] : ['jsx'] },
-        plugins: ['react-native-worklets/plugin'],
-        retainLines: true,
-      });
-      return { code: result?.code ?? code, map: null };
-    },
-  },
-};
+const cacheDirectory = join(import.meta.dirname, '../../.cache');
+const workletsPlugin = createWorkletsPlugin(join(cacheDirectory, 'worklets'));
 
 export default defineConfig(({ command }) => ({
   root: import.meta.dirname,
-  cacheDir: join(import.meta.dirname, '../../.cache/vite'),
+  cacheDir: join(cacheDirectory, 'vite'),
   logLevel: 'warn',
   clearScreen: false,
   plugins: [workletsPlugin, react()],

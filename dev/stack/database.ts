@@ -33,7 +33,8 @@ export function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
-export async function createDatabaseIfMissing(name: string): Promise<void> {
+/** Resolves to whether the database was missing. */
+export async function createDatabaseIfMissing(name: string): Promise<boolean> {
   const { rowCount } = await runQuery(
     'SELECT FROM pg_database WHERE datname = $1',
     [name],
@@ -41,6 +42,7 @@ export async function createDatabaseIfMissing(name: string): Promise<void> {
   if (rowCount === 0) {
     await runQuery(`CREATE DATABASE ${escapeIdentifier(name)}`);
   }
+  return rowCount === 0;
 }
 
 export async function dropDatabase(name: string): Promise<void> {

@@ -1,9 +1,7 @@
-import { execFile, spawn, type ChildProcess } from 'node:child_process';
-import { open, readFile } from 'node:fs/promises';
+import { execFile, type ChildProcess } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { pollUntilDefined } from '../api/polling';
-import { hasExited, stopProcess } from './child-process';
+import { startLoggedProcess } from './child-process';
 import { cacheDirectory, faceApiDirectory, serverDirectory } from './paths';
 import { LOOPBACK_HOST } from './ports';
 import { PrerequisiteError } from './prerequisite-error';
@@ -47,9 +45,13 @@ export async function startGoServer(
   options: GoServerOptions,
 ): Promise<GoServer> {
   const address = `${LOOPBACK_HOST}:${options.port}`;
-  const logFile = await open(options.logPath, 'w');
-  const child = spawn(executablePath, {
-    stdio: ['ignore', logFile.fd, logFile.fd],
+  const url = `http://${address}`;
+  const child = await startLoggedProcess({
+    name: 'The server',
+    command: executablePath,
+    args: [],
+    logPath: options.logPath,
+    readinessUrl: `${url}/readyz`,
     env: {
       DATABASE_URL: options.databaseUrl,
       FACE_MODEL_DIRECTORY: join(faceApiDirectory, 'model'),
@@ -65,21 +67,5 @@ export async function startGoServer(
       TRUSTED_PROXIES: LOOPBACK_HOST,
     },
   });
-  await logFile.close();
-
-  const url = `http://${address}`;
-  try {
-    await pollUntilDefined(`${url}/readyz`, async () => {
-      if (hasExited(child)) {
-        const log = await readFile(options.logPath, 'utf8');
-        throw new Error(`The server exited during start-up:\n${log}`);
-      }
-      const response = await fetch(`${url}/readyz`).catch(() => undefined);
-      return response?.ok ? response : undefined;
-    });
-  } catch (error) {
-    await stopProcess(child);
-    throw error;
-  }
   return { url, process: child };
 }
