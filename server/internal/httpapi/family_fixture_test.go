@@ -1,11 +1,9 @@
 package httpapi_test
 
 import (
-	"maps"
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"daylift/server/internal/apitest"
@@ -14,27 +12,20 @@ import (
 	"daylift/server/internal/openapi"
 )
 
-// followedTrip is a trip that serves Harold and then Margaret, whose family member is signed in.
+// followedTrip is a trip that serves Ana and then Ben, whose family member is signed in.
 type followedTrip struct {
 	*apitest.Server
-	coordinator, driver, family apitest.Account
-	harold, margaret            openapi.Passenger
-	route                       openapi.Route
-	trip                        openapi.Trip
+	apitest.TripFixture
+	family apitest.Account
 	// setupMailCount is the number of sign-in and invitation mails in the family member's mailbox.
 	setupMailCount int
 }
 
 func planFollowedTrip(t *testing.T, routeType openapi.RouteType, configure ...func(*application.Options)) *followedTrip {
 	t.Helper()
-	f := &followedTrip{Server: apitest.StartServer(t, configure...)}
-	f.coordinator = f.CreateOrganisation()
-	f.driver = f.coordinator.CreateDriver()
-	f.harold = f.coordinator.CreatePassenger("Harold Okafor", nil)
-	f.margaret = f.coordinator.CreatePassenger("Margaret Ellis", nil)
-	f.family = f.coordinator.CreateFamilyMember(f.margaret.ID)
-	f.route = f.coordinator.CreateRoute(routeType, f.harold, f.margaret)
-	f.trip = f.coordinator.CreateTrip(f.route, f.driver)
+	server := apitest.StartServer(t, configure...)
+	f := &followedTrip{Server: server, TripFixture: server.CreateScheduledTrip(routeType)}
+	f.family = f.Coordinator.CreateFamilyMember(f.Ben.ID)
 	f.setupMailCount = len(f.deliverFamilyMails())
 	return f
 }
@@ -42,36 +33,20 @@ func planFollowedTrip(t *testing.T, routeType openapi.RouteType, configure ...fu
 func startFollowedTrip(t *testing.T, routeType openapi.RouteType, configure ...func(*application.Options)) *followedTrip {
 	t.Helper()
 	f := planFollowedTrip(t, routeType, configure...)
-	f.driver.Post(f.getTripPath("/start"), apitest.JSON{"clientId": uuid.New(), "at": f.Clock.Now()}).RequireSuccess()
+	f.StartTrip(nil).RequireSuccess()
 	return f
 }
 
-func (f *followedTrip) getTripPath(suffix string) string {
-	return "/trips/" + f.trip.ID.String() + suffix
-}
-
-// recordEvent posts a successful QR scan, with fields replacing its defaults.
-func (f *followedTrip) recordEvent(passenger openapi.Passenger, action string, fields apitest.JSON) {
-	f.T.Helper()
-	body := apitest.JSON{
-		"clientId": uuid.New(), "passengerId": passenger.ID, "action": action,
-		"method": "qr", "result": "success", "credential": passenger.QrToken, "at": f.Clock.Now(),
-	}
-	maps.Copy(body, fields)
-	f.driver.Post(f.getTripPath("/events"), body).RequireSuccess()
-}
-
-// sendPosition reports the stops from nextStopIndex on, each delay behind its planned time.
-func (f *followedTrip) sendPosition(nextStopIndex int, delay time.Duration) {
+// reportProgress reports the stops from nextStopIndex on, each delay behind its planned time.
+func (f *followedTrip) reportProgress(nextStopIndex int, delay time.Duration) {
 	f.T.Helper()
 	var stopEtas []apitest.JSON
-	for index := nextStopIndex; index < len(f.route.Stops); index++ {
+	for index := nextStopIndex; index < len(f.Route.Stops); index++ {
 		plannedAt := apitest.StartTime.Add(time.Duration(index) * 10 * time.Minute)
-		stopEtas = append(stopEtas, apitest.JSON{"stopId": f.route.Stops[index].ID, "eta": plannedAt.Add(delay)})
+		stopEtas = append(stopEtas, apitest.JSON{"stopId": f.Route.Stops[index].ID, "eta": plannedAt.Add(delay)})
 	}
 	f.Clock.Advance(time.Second)
-	body := apitest.JSON{"lat": 42.3651, "lng": -71.1043, "at": f.Clock.Now(), "stopEtas": stopEtas}
-	f.driver.Post(f.getTripPath("/position"), body).RequireSuccess()
+	f.SendPosition(apitest.JSON{"stopEtas": stopEtas}).RequireSuccess()
 	require.NoError(f.T, f.Service.CreateProgressNotices(f.T.Context()))
 }
 
@@ -104,7 +79,7 @@ func (f *followedTrip) deliverFamilyMails() []domain.Mail {
 }
 
 func (f *followedTrip) updateFamilyMember(fields apitest.JSON) {
-	f.coordinator.Patch("/users/"+f.family.User.ID.String(), fields).RequireSuccess()
+	f.Coordinator.Patch("/users/"+f.family.User.ID.String(), fields).RequireSuccess()
 }
 
 func (f *followedTrip) saveNoticeSettings(isEmailEnabled bool, disabledKinds ...string) {

@@ -44,9 +44,9 @@ func collectFamilyReplies(f *followedTrip, ids []uuid.UUID) (replies []string) {
 func TestFamilyReceivesNoPrivateData(t *testing.T) {
 	t.Parallel()
 	f := planFollowedTrip(t, openapi.RouteTypeAfternoon)
-	margaretPath := "/passengers/" + f.margaret.ID.String()
-	f.coordinator.Patch(margaretPath, apitest.JSON{"notes": "secret care note", "driverNote": "secret driver note", "handoverRequired": true}).RequireSuccess()
-	f.coordinator.Put(margaretPath+"/nfc-uid", apitest.JSON{"nfcUid": "04A1B2C3D4E5F6"}).RequireSuccess()
+	linkedPath := "/passengers/" + f.Ben.ID.String()
+	f.Coordinator.Patch(linkedPath, apitest.JSON{"notes": "secret care note", "driverNote": "secret driver note", "handoverRequired": true}).RequireSuccess()
+	f.Coordinator.Put(linkedPath+"/nfc-uid", apitest.JSON{"nfcUid": "04A1B2C3D4E5F6"}).RequireSuccess()
 	f.family.Patch("/users/me", apitest.JSON{"pushId": "phone"}).RequireSuccess()
 	socket := f.family.OpenSocket("phone")
 	located := func(fields apitest.JSON) apitest.JSON {
@@ -55,32 +55,34 @@ func TestFamilyReceivesNoPrivateData(t *testing.T) {
 	}
 	steps := []func(){
 		func() {
-			f.driver.Post(f.getTripPath("/start"), apitest.JSON{"clientId": uuid.New(), "at": f.Clock.Now()}).RequireSuccess()
+			f.StartTrip(nil).RequireSuccess()
 		},
 		func() {
-			f.recordEvent(f.margaret, "absent", located(apitest.JSON{"method": "manual", "absentReason": "other", "reason": "secret absence"}))
+			f.SendManualEvent("absent", f.Ben, located(apitest.JSON{"absentReason": "other", "reason": "secret absence"})).RequireSuccess()
 		},
-		func() { f.recordEvent(f.harold, "pickup", located(apitest.JSON{})) },
+		func() { f.ScanCard("pickup", f.Ana, located(apitest.JSON{})).RequireSuccess() },
 		func() {
-			f.recordEvent(f.margaret, "pickup", located(apitest.JSON{"method": "manual", "reason": "secret override"}))
+			f.SendManualEvent("pickup", f.Ben, located(apitest.JSON{"reason": "secret override"})).RequireSuccess()
 		},
-		func() { f.recordEvent(f.harold, "dropoff", located(apitest.JSON{"receivedBy": "Grace Okafor"})) },
-		func() { f.sendPosition(2, 20*time.Minute) },
 		func() {
-			f.recordEvent(f.margaret, "handoverFailed", located(apitest.JSON{"method": "manual", "reason": "secret remark"}))
+			f.ScanCard("dropoff", f.Ana, located(apitest.JSON{"receivedBy": "Rosa Ruiz"})).RequireSuccess()
 		},
-		func() { f.coordinator.Post(f.getTripPath("/cancel"), nil).RequireSuccess() },
+		func() { f.reportProgress(2, 20*time.Minute) },
 		func() {
-			f.recordEvent(f.margaret, "dropoff", located(apitest.JSON{
+			f.SendManualEvent("handoverFailed", f.Ben, located(apitest.JSON{"reason": "secret remark"})).RequireSuccess()
+		},
+		func() { f.Coordinator.Post(f.BuildPath("/cancel"), nil).RequireSuccess() },
+		func() {
+			f.ScanCard("dropoff", f.Ben, located(apitest.JSON{
 				"method": "nfc", "credential": "04A1B2C3D4E5F6", "dropoffLocation": "The library", "reason": "secret detour", "receivedBy": "Fiona",
-			}))
+			})).RequireSuccess()
 		},
 	}
 
 	var outputs []string
 	for _, runStep := range steps {
 		runStep()
-		outputs = append(outputs, collectFamilyReplies(f, []uuid.UUID{f.harold.ID, f.margaret.ID, f.trip.ID, f.route.ID, f.family.User.OrgID})...)
+		outputs = append(outputs, collectFamilyReplies(f, []uuid.UUID{f.Ana.ID, f.Ben.ID, f.Trip.ID, f.Route.ID, f.family.User.OrgID})...)
 	}
 	require.Len(t, f.listNoticeKinds(), 7, "the trip must produce every kind of notice")
 	mails := f.deliverFamilyMails()
@@ -94,10 +96,10 @@ func TestFamilyReceivesNoPrivateData(t *testing.T) {
 	everything := strings.Join(append(append(outputs, socket.Received...), string(encodedMails)), "\n")
 
 	forbiddenValues := []string{
-		"Harold", "Okafor", f.harold.ID.String(), f.harold.QrToken, f.margaret.QrToken, "04A1B2C3D4E5F6", "secret",
-		`"lat"`, `"lng"`, "42.3", "-71.1", "Alder Street", `"score"`, f.driver.User.Email, f.driver.User.Phone,
+		"Ana", "Ruiz", "555 0199", f.Ana.ID.String(), f.Ana.QrToken, f.Ben.QrToken, "04A1B2C3D4E5F6", "secret",
+		`"lat"`, `"lng"`, "42.3", "-71.1", "Alder Street", `"score"`, f.Driver.User.Email, f.Driver.User.Phone,
 	}
-	for _, stop := range f.route.Stops {
+	for _, stop := range f.Route.Stops {
 		forbiddenValues = append(forbiddenValues, stop.ID.String())
 	}
 	for _, value := range forbiddenValues {

@@ -19,7 +19,7 @@ func TestFamilyStatusShowsOnlyLinkedPassengers(t *testing.T) {
 	passengers := f.getFamilyStatus().Passengers
 
 	require.Len(t, passengers, 1)
-	assert.Equal(t, "Margaret Ellis", passengers[0].Name)
+	assert.Equal(t, "Ben Okafor", passengers[0].Name)
 }
 
 func TestFamilyStatusIsEmptyWithoutLinks(t *testing.T) {
@@ -34,9 +34,9 @@ func TestFamilyStatusIsEmptyWithoutLinks(t *testing.T) {
 func TestFamilyStatusKeepsSeveralPassengersApart(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	f.updateFamilyMember(apitest.JSON{"linkedPassengerIds": []uuid.UUID{f.margaret.ID, f.harold.ID}})
+	f.updateFamilyMember(apitest.JSON{"linkedPassengerIds": []uuid.UUID{f.Ben.ID, f.Ana.ID}})
 
-	f.recordEvent(f.harold, "pickup", nil)
+	f.ScanCard("pickup", f.Ana, nil).RequireSuccess()
 
 	passengers := f.getFamilyStatus().Passengers
 	require.Len(t, passengers, 2)
@@ -62,7 +62,7 @@ func TestFamilyEtaIsAtHomeBeforeMorningPickup(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
 
-	f.sendPosition(0, 2*time.Minute)
+	f.reportProgress(0, 2*time.Minute)
 
 	assert.Equal(t, new(apitest.StartTime.Add(12*time.Minute)), f.getRide().Eta)
 }
@@ -70,9 +70,9 @@ func TestFamilyEtaIsAtHomeBeforeMorningPickup(t *testing.T) {
 func TestFamilyEtaIsAtCentreAfterMorningPickup(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	f.sendPosition(0, 2*time.Minute)
+	f.reportProgress(0, 2*time.Minute)
 
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 
 	assert.Equal(t, new(apitest.StartTime.Add(22*time.Minute)), f.getRide().Eta)
 }
@@ -80,7 +80,7 @@ func TestFamilyEtaIsAtCentreAfterMorningPickup(t *testing.T) {
 func TestFamilyEtaExpiresAfterTwoMinutes(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	f.sendPosition(0, 0)
+	f.reportProgress(0, 0)
 	sentAt := f.Clock.Now()
 
 	f.Clock.Advance(2*time.Minute + time.Second)
@@ -95,8 +95,8 @@ func TestFamilyStatusListsNextSevenDays(t *testing.T) {
 	t.Parallel()
 	f := planFollowedTrip(t, openapi.RouteTypeMorning)
 	for _, date := range []string{"2027-01-18", "2027-01-19"} {
-		body := apitest.JSON{"routeId": f.route.ID, "driverId": f.driver.User.ID, "date": date, "plannedStart": "07:30"}
-		f.coordinator.Post("/trips", body).RequireSuccess()
+		body := apitest.JSON{"routeId": f.Route.ID, "driverId": f.Driver.User.ID, "date": date, "plannedStart": "07:30"}
+		f.Coordinator.Post("/trips", body).RequireSuccess()
 	}
 
 	upcomingRides := f.getFamilyStatus().Passengers[0].UpcomingRides
@@ -108,7 +108,7 @@ func TestFamilyStatusListsNextSevenDays(t *testing.T) {
 func TestFamilyStatusShowsYesterdaysRideWhileOnBoard(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeAfternoon)
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 
 	f.Clock.Advance(24 * time.Hour)
 
@@ -118,8 +118,8 @@ func TestFamilyStatusShowsYesterdaysRideWhileOnBoard(t *testing.T) {
 func TestFamilyStatusOmitsYesterdaysFinishedRideOnOpenTrip(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	f.recordEvent(f.margaret, "pickup", nil)
-	f.recordEvent(f.margaret, "dropoff", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
+	f.ScanCard("dropoff", f.Ben, nil).RequireSuccess()
 
 	f.Clock.Advance(24 * time.Hour)
 

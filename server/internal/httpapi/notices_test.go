@@ -17,24 +17,24 @@ func TestPickupNotifiesOnlyLinkedFamily(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
 
-	f.recordEvent(f.harold, "pickup", nil)
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ana, nil).RequireSuccess()
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 
 	notices := f.listNotices().Items
 	require.Len(t, notices, 1)
 	assert.Equal(t, openapi.NoticeKindPickedUp, notices[0].Kind)
-	assert.Equal(t, "Margaret Ellis", notices[0].PassengerName)
+	assert.Equal(t, "Ben Okafor", notices[0].PassengerName)
 }
 
 func TestReplayedEventSendsNoSecondNotice(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
 	fields := apitest.JSON{"clientId": uuid.New()}
-	f.recordEvent(f.margaret, "pickup", fields)
+	f.ScanCard("pickup", f.Ben, fields).RequireSuccess()
 
 	var replays sync.WaitGroup
 	for range 2 {
-		replays.Go(func() { f.recordEvent(f.margaret, "pickup", fields) })
+		replays.Go(func() { f.ScanCard("pickup", f.Ben, fields).RequireSuccess() })
 	}
 	replays.Wait()
 
@@ -48,7 +48,7 @@ func TestLateSyncShowsTimeOfScan(t *testing.T) {
 	scannedAt := apitest.StartTime.Add(6 * time.Minute)
 	f.Clock.Advance(2 * time.Hour)
 
-	f.recordEvent(f.margaret, "pickup", apitest.JSON{"at": scannedAt})
+	f.ScanCard("pickup", f.Ben, apitest.JSON{"at": scannedAt}).RequireSuccess()
 
 	assert.WithinDuration(t, scannedAt, f.listNotices().Items[0].At, 0)
 	assert.WithinDuration(t, scannedAt, *f.getRide().PickupAt, 0)
@@ -60,8 +60,8 @@ func TestDisabledKindCreatesNoNotice(t *testing.T) {
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
 	f.saveNoticeSettings(true, "pickedUp")
 
-	f.recordEvent(f.margaret, "pickup", nil)
-	f.recordEvent(f.margaret, "dropoff", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
+	f.ScanCard("dropoff", f.Ben, nil).RequireSuccess()
 
 	assert.Equal(t, []openapi.NoticeKind{"droppedOff"}, f.listNoticeKinds())
 }
@@ -69,9 +69,9 @@ func TestDisabledKindCreatesNoNotice(t *testing.T) {
 func TestUnlinkingHidesEarlierNotices(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 
-	f.updateFamilyMember(apitest.JSON{"linkedPassengerIds": []uuid.UUID{f.harold.ID}})
+	f.updateFamilyMember(apitest.JSON{"linkedPassengerIds": []uuid.UUID{f.Ana.ID}})
 
 	assert.Equal(t, openapi.NoticeList{Items: []openapi.Notice{}}, f.listNotices())
 }
@@ -79,9 +79,9 @@ func TestUnlinkingHidesEarlierNotices(t *testing.T) {
 func TestNoticesArePagedLatestFirst(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 	f.Clock.Advance(time.Minute)
-	f.recordEvent(f.margaret, "dropoff", nil)
+	f.ScanCard("dropoff", f.Ben, nil).RequireSuccess()
 
 	firstPage := apitest.Decode[openapi.NoticeList](f.family.Get("/notices?limit=1"))
 	lastPage := apitest.Decode[openapi.NoticeList](f.family.Get("/notices?limit=1&cursor=" + *firstPage.NextCursor))
@@ -94,8 +94,8 @@ func TestNoticesArePagedLatestFirst(t *testing.T) {
 func TestMarkingNoticeReadLowersUnreadCount(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	f.recordEvent(f.margaret, "pickup", nil)
-	f.recordEvent(f.margaret, "dropoff", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
+	f.ScanCard("dropoff", f.Ben, nil).RequireSuccess()
 
 	f.family.Post("/notices/read", apitest.JSON{"noticeIds": []uuid.UUID{f.listNotices().Items[0].ID}}).RequireSuccess()
 
@@ -107,8 +107,8 @@ func TestMarkingNoticeReadLowersUnreadCount(t *testing.T) {
 func TestAnotherReaderCannotMarkNoticeRead(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	sibling := f.coordinator.CreateFamilyMember(f.margaret.ID)
-	f.recordEvent(f.margaret, "pickup", nil)
+	sibling := f.Coordinator.CreateFamilyMember(f.Ben.ID)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 
 	sibling.Post("/notices/read", apitest.JSON{"noticeIds": []uuid.UUID{f.listNotices().Items[0].ID}}).RequireSuccess()
 
@@ -118,9 +118,9 @@ func TestAnotherReaderCannotMarkNoticeRead(t *testing.T) {
 func TestNoticesAreKeptForNinetyDays(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 	f.Clock.Advance(time.Hour)
-	f.recordEvent(f.margaret, "dropoff", nil)
+	f.ScanCard("dropoff", f.Ben, nil).RequireSuccess()
 	f.Clock.Advance(90 * 24 * time.Hour)
 
 	require.NoError(t, f.Service.DeleteExpiredNotices(t.Context()))
@@ -132,11 +132,11 @@ func TestNoticesAreKeptForNinetyDays(t *testing.T) {
 func TestStopNextIsSentOnceWhenStopIsNext(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	f.sendPosition(0, 0)
+	f.reportProgress(0, 0)
 	require.Empty(t, f.listNoticeKinds())
 
-	f.sendPosition(1, 0)
-	f.sendPosition(1, 0)
+	f.reportProgress(1, 0)
+	f.reportProgress(1, 0)
 
 	assert.Equal(t, []openapi.NoticeKind{"stopNext"}, f.listNoticeKinds())
 }
@@ -145,7 +145,7 @@ func TestStopNextIsNotSentForCentre(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeAfternoon)
 
-	f.sendPosition(0, 0)
+	f.reportProgress(0, 0)
 
 	assert.Empty(t, f.listNoticeKinds())
 }
@@ -155,7 +155,7 @@ func TestRunningLateIsSentOnceAboveFifteenMinutes(t *testing.T) {
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
 
 	for _, delayMinutes := range []time.Duration{15, 16, 25} {
-		f.sendPosition(0, delayMinutes*time.Minute)
+		f.reportProgress(0, delayMinutes*time.Minute)
 	}
 
 	require.Equal(t, []openapi.NoticeKind{"runningLate"}, f.listNoticeKinds())
@@ -165,9 +165,9 @@ func TestRunningLateIsSentOnceAboveFifteenMinutes(t *testing.T) {
 func TestAbsentPassengerGetsNoProgressNotice(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	f.recordEvent(f.margaret, "absent", apitest.JSON{"method": "manual", "absentReason": "unwell"})
+	f.SendManualEvent("absent", f.Ben, apitest.JSON{"absentReason": "unwell"}).RequireSuccess()
 
-	f.sendPosition(1, time.Hour)
+	f.reportProgress(1, time.Hour)
 
 	assert.Equal(t, []openapi.NoticeKind{"absent"}, f.listNoticeKinds())
 }

@@ -40,7 +40,7 @@ func TestMailQueuedDuringSMTPOutageArrivesAfterwards(t *testing.T) {
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
 	smtpServer, deliverMail := startSMTPInstance(f)
 	smtpServer.IsDown.Store(true)
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 	deliverMail()
 	require.Empty(t, smtpServer.ListMessages(f.family.User.Email))
 
@@ -50,14 +50,14 @@ func TestMailQueuedDuringSMTPOutageArrivesAfterwards(t *testing.T) {
 
 	messages := smtpServer.ListMessages(f.family.User.Email)
 	require.Len(t, messages, 1)
-	assert.Contains(t, messages[0], "Subject: Margaret Ellis was picked up")
+	assert.Contains(t, messages[0], "Subject: Ben Okafor was picked up")
 }
 
 func TestNoticeMailHasPlainAndHTMLParts(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
 	smtpServer, deliverMail := startSMTPInstance(f)
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 
 	deliverMail()
 
@@ -68,8 +68,8 @@ func TestRejectedAddressBlocksNoOtherMail(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
 	smtpServer, deliverMail := startSMTPInstance(f)
-	smtpServer.RejectedAddress.Store(f.coordinator.CreateFamilyMember(f.margaret.ID).User.Email)
-	f.recordEvent(f.margaret, "pickup", nil)
+	smtpServer.RejectedAddress.Store(f.Coordinator.CreateFamilyMember(f.Ben.ID).User.Email)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 
 	deliverMail()
 
@@ -85,7 +85,7 @@ func TestFailedMailWaitsTwiceAsLongEachTime(t *testing.T) {
 		return errors.New("connection refused")
 	})
 	instance := f.StartInstance()
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 
 	for range 10 {
 		require.NoError(t, instance.Service.DeliverMail(t.Context()))
@@ -105,7 +105,7 @@ func TestMailInFlightIsNotSentByAnotherInstance(t *testing.T) {
 		return nil
 	})
 	slowInstance := f.StartInstance()
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 	var delivery sync.WaitGroup
 	delivery.Go(func() { assert.NoError(t, slowInstance.Service.DeliverMail(t.Context())) })
 	<-sending
@@ -119,7 +119,7 @@ func TestMailInFlightIsNotSentByAnotherInstance(t *testing.T) {
 func TestDeliveredMailIsNotSentAgain(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 	f.deliverFamilyMails()
 
 	f.Clock.Advance(time.Hour)
@@ -134,7 +134,7 @@ func TestDeliveryFailureLogsNoAddress(t *testing.T) {
 		options.Log = slog.New(slog.NewTextHandler(&log, &slog.HandlerOptions{Level: slog.LevelWarn}))
 	})
 	f.Mailbox.SetSendError(errors.New("550 no mailbox " + f.family.User.Email))
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 
 	f.deliverFamilyMails()
 
@@ -153,7 +153,7 @@ func TestQueuedMailIsCheckedAgainAtDelivery(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
 			f := startFollowedTrip(t, openapi.RouteTypeMorning)
-			f.recordEvent(f.margaret, "pickup", nil)
+			f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 
 			applyChange(f)
 
@@ -165,7 +165,7 @@ func TestQueuedMailIsCheckedAgainAtDelivery(t *testing.T) {
 func TestObsoleteStopNextMailIsDiscarded(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	f.sendPosition(1, 0)
+	f.reportProgress(1, 0)
 	require.Equal(t, []openapi.NoticeKind{"stopNext"}, f.listNoticeKinds())
 
 	f.Clock.Advance(time.Hour)
@@ -176,11 +176,11 @@ func TestObsoleteStopNextMailIsDiscarded(t *testing.T) {
 func TestNoticeMailUsesLanguageAtDelivery(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 
 	f.family.Patch("/users/me", apitest.JSON{"language": "es"}).RequireSuccess()
 
 	actual := f.deliverFamilyMails()[0]
-	assert.Equal(t, "Han recogido a Margaret Ellis", actual.Subject)
+	assert.Equal(t, "Han recogido a Ben Okafor", actual.Subject)
 	assert.Contains(t, actual.Paragraphs, "Registrado el 11 de enero, 07:30 h.")
 }

@@ -34,7 +34,7 @@ func TestNoticeReachesRegisteredSocketOnAnotherInstance(t *testing.T) {
 	f.family.Patch("/users/me", apitest.JSON{"pushId": "phone"}).RequireSuccess()
 	socket := f.StartInstance().NewClient(f.family.Token).OpenSocket("phone")
 
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 
 	assert.Equal(t, &f.listNotices().Items[0].ID, socket.WaitForTopic(openapi.SocketTopicNotices).NoticeID)
 }
@@ -42,9 +42,9 @@ func TestNoticeReachesRegisteredSocketOnAnotherInstance(t *testing.T) {
 func TestEventReachesCoordinatorAndDriverSockets(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
-	sockets := []*apitest.Socket{f.coordinator.OpenSocket(""), f.driver.OpenSocket("")}
+	sockets := []*apitest.Socket{f.Coordinator.OpenSocket(""), f.Driver.OpenSocket("")}
 
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 
 	for _, socket := range sockets {
 		// A message about the set-up, which names no trip, may still be in flight.
@@ -52,7 +52,7 @@ func TestEventReachesCoordinatorAndDriverSockets(t *testing.T) {
 		for tripID == nil {
 			tripID = socket.WaitForTopic(openapi.SocketTopicTrips).TripID
 		}
-		assert.Equal(t, f.trip.ID, *tripID)
+		assert.Equal(t, f.Trip.ID, *tripID)
 	}
 }
 
@@ -61,7 +61,7 @@ func TestEventRefreshesStatusOfItsPassengersFamily(t *testing.T) {
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
 	socket := f.family.OpenSocket("")
 
-	f.recordEvent(f.margaret, "pickup", nil)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 
 	socket.WaitForTopic(openapi.SocketTopicNotices)
 	assert.Equal(t, openapi.SocketMessage{Topic: "familyStatus"}, socket.WaitForTopic(openapi.SocketTopicFamilyStatus))
