@@ -3843,6 +3843,9 @@ components:
             type: string
             format: uuid
           maxItems: 200
+        includeEarlier:
+          type: boolean
+          description: Also selects every notice that was created before one of noticeIds
     SocketGreeting:
       type: object
       description: The first and only message from the client.

@@ -21,7 +21,8 @@ func (h *handlers) ListNotices(ctx context.Context, request openapi.ListNoticesR
 }
 
 func (h *handlers) MarkNoticesRead(ctx context.Context, request openapi.MarkNoticesReadRequestObject) (openapi.MarkNoticesReadResponseObject, error) {
-	return openapi.MarkNoticesRead204Response{}, h.service.MarkNoticesRead(ctx, getCaller(ctx), request.Body.NoticeIds)
+	err := h.service.MarkNoticesRead(ctx, getCaller(ctx), request.Body.NoticeIds, valueOrZero(request.Body.IncludeEarlier))
+	return openapi.MarkNoticesRead204Response{}, err
 }
 
 func toAPINotice(notice domain.Notice) openapi.Notice {

@@ -104,6 +104,23 @@ func TestMarkingNoticeReadLowersUnreadCount(t *testing.T) {
 	assert.NotNil(t, notices.Items[0].ReadAt)
 }
 
+func TestMarkingEarlierNoticesReadLeavesLaterOneUnread(t *testing.T) {
+	t.Parallel()
+	f := startFollowedTrip(t, openapi.RouteTypeMorning)
+	f.reportProgress(1, 0)
+	f.Clock.Advance(time.Minute)
+	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
+	seenNoticeID := f.listNotices().Items[0].ID
+	f.Clock.Advance(time.Minute)
+	f.ScanCard("dropoff", f.Ben, nil).RequireSuccess()
+
+	f.family.Post("/notices/read", apitest.JSON{"noticeIds": []uuid.UUID{seenNoticeID}, "includeEarlier": true}).RequireSuccess()
+
+	notices := f.listNotices()
+	assert.Equal(t, 1, notices.UnreadCount)
+	assert.Nil(t, notices.Items[0].ReadAt)
+}
+
 func TestAnotherReaderCannotMarkNoticeRead(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)

@@ -40,10 +40,15 @@ func (s *Service) ListNotices(ctx context.Context, caller domain.Principal, requ
 	return NoticePage{Page: page, UnreadCount: unreadCount}, err
 }
 
-// MarkNoticesRead ignores an id that is not one of the caller's unread notices.
-func (s *Service) MarkNoticesRead(ctx context.Context, caller domain.Principal, noticeIDs []uuid.UUID) error {
-	return scopeToVisibleNotices(s.db(ctx), caller.OrgID, caller.UserID).
-		Where(matchAnyID("id", noticeIDs)).Where("read_at IS NULL").Update("read_at", s.now()).Error
+// MarkNoticesRead ignores an id that is not one of the caller's notices. With includeEarlier it also marks
+// those created before, which a client has not paged to. A notice that arrived since stays unread.
+func (s *Service) MarkNoticesRead(ctx context.Context, caller domain.Principal, noticeIDs []uuid.UUID, includeEarlier bool) error {
+	db, selection := s.db(ctx), matchAnyID("id", noticeIDs)
+	if includeEarlier {
+		latestCreatedAt := scopeToVisibleNotices(db, caller.OrgID, caller.UserID).Select("max(created_at)").Where(selection)
+		selection = gorm.Expr("created_at <= (?)", latestCreatedAt)
+	}
+	return scopeToVisibleNotices(db, caller.OrgID, caller.UserID).Where(selection).Where("read_at IS NULL").Update("read_at", s.now()).Error
 }
 
 // DeleteExpiredNotices removes the notices and the undelivered mail that are past their retention.
