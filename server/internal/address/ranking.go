@@ -20,7 +20,7 @@ type StreetMatch struct {
 func RankStreets(query string, streets []string, limit int) []StreetMatch {
 	queryWords := strings.Fields(query)
 	queryWords = queryWords[:min(len(queryWords), maxQueryWords)]
-	// Streets share most of their words, so each distinct word is compared once.
+	// Streets share most of their words, such as the town, so their costs are cached.
 	costCaches := make([]map[string]int, len(queryWords))
 	for index := range costCaches {
 		costCaches[index] = map[string]int{}
@@ -53,6 +53,9 @@ func getStreetCost(queryWord string, queryIndex int, street string, costByWord m
 		cost, isCached := costByWord[word]
 		if !isCached {
 			cost = getWordCost(queryWord, word)
+		}
+		// A first word is the street's own name and seldom recurs; caching those would cost more than it saves.
+		if !isCached && wordIndex > 0 {
 			costByWord[word] = cost
 		}
 		if wordIndex != queryIndex {

@@ -53,10 +53,23 @@ func getSpellingCost(typed, stored string) int {
 	if allowedTypoCount == 0 || strings.ContainsAny(typed, "0123456789") {
 		return mismatchCost
 	}
+	// Each absent letter costs one error, which rules out most words without the distance matrix.
+	if countAbsentLetters(typed, stored) > allowedTypoCount {
+		return mismatchCost
+	}
 	if typoCount := getPrefixDistance([]rune(typed), []rune(stored), allowedTypoCount); typoCount <= allowedTypoCount {
 		return typoCount * typoCost
 	}
 	return mismatchCost
+}
+
+func countAbsentLetters(typed, stored string) (letterCount int) {
+	for _, letter := range typed {
+		if !strings.ContainsRune(stored, letter) {
+			letterCount++
+		}
+	}
+	return letterCount
 }
 
 // getPrefixDistance returns the fewest insertions, deletions, substitutions and adjacent
