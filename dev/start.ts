@@ -4,7 +4,7 @@ import { createHash } from 'node:crypto';
 import { mkdir, rm } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { parseArgs } from 'node:util';
-import { createPreviewBackend } from './api/backend';
+import { filterMail } from './api/mail';
 import { demoLogins } from './demo/logins';
 import { seedDemoData } from './demo/seed';
 import { stopProcess } from './stack/child-process';
@@ -81,6 +81,16 @@ async function startEnvironment(): Promise<void> {
   });
   superviseProcess('The server', server.process);
 
+  if (needsDemoData) {
+    console.log('Creating the demo data...');
+    await seedDemoData({
+      apiUrl: server.url,
+      fetch,
+      listMail: async recipient => filterMail(mailCatcher.messages, recipient),
+    });
+    needsDemoData = false;
+  }
+
   const metro = await startMetro(metroPort, join(dataDirectory, 'metro.log'));
   superviseProcess('Metro', metro);
   // The preview runs inside this process, and ends with it.
@@ -89,12 +99,6 @@ async function startEnvironment(): Promise<void> {
     mailCatcher,
     port: previewPort,
   });
-
-  if (needsDemoData) {
-    console.log('Creating the demo data...');
-    await seedDemoData(createPreviewBackend(previewUrl));
-    needsDemoData = false;
-  }
 
   console.log(`
 Daylift is running. Ctrl-C stops it.

@@ -11,3 +11,11 @@ export interface CaughtMail {
 export function findSignInCode(messages: CaughtMail[]): string | undefined {
   return messages.flatMap(mail => mail.subject.match(/\b\d{6}\b/) ?? []).at(-1);
 }
+
+/** Without `recipient`, keeps all messages. */
+export function filterMail(
+  messages: CaughtMail[],
+  recipient?: string | null,
+): CaughtMail[] {
+  return messages.filter(mail => !recipient || mail.to === recipient);
+}

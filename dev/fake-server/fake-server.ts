@@ -1,5 +1,6 @@
 import type { ApiError } from '../../src/core/api.generated';
 import type { Backend } from '../api/backend';
+import { filterMail } from '../api/mail';
 import {
   internalError,
   matchesRequest,
@@ -42,8 +43,7 @@ export class FakeServer {
     apiUrl: FAKE_API_URL,
     fetch: async request =>
       routeRequest(this.state, await parseRequest(request)),
-    listMail: async recipient =>
-      this.state.mail.filter(mail => !recipient || mail.to === recipient),
+    listMail: async recipient => filterMail(this.state.mail, recipient),
   };
 
   /** The app's connection. */

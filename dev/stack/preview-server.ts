@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import type { InlineConfig, Plugin, PreviewServer, ViteDevServer } from 'vite';
 import { API_PATH, MAIL_PATH } from '../api/backend';
+import { filterMail } from '../api/mail';
 import type { MailCatcher } from './mail-catcher';
 import { projectDirectory } from './paths';
 import { LOOPBACK_HOST } from './ports';
@@ -18,9 +19,7 @@ function createMailPlugin({ messages }: MailCatcher): Plugin {
     server.middlewares.use(MAIL_PATH, (request, response) => {
       const to = new URLSearchParams(request.url?.split('?')[1]).get('to');
       response.setHeader('Content-Type', 'application/json');
-      response.end(
-        JSON.stringify(messages.filter(mail => !to || mail.to === to)),
-      );
+      response.end(JSON.stringify(filterMail(messages, to)));
     });
   }
   return {
