@@ -1,5 +1,3 @@
 export { useRoutes } from './route.queries';
-export type RouteParamList = { RouteEditor: { routeId?: string } | undefined };
-const EmptyScreen = (): null => null;
-export const routeScreens = { RouteEditor: EmptyScreen };
-export const RoutesScreen = EmptyScreen;
+export { type RouteParamList, routeScreens } from './route.routes';
+export { RoutesScreen } from './screens/routes/routes.screen';

@@ -15,6 +15,7 @@ export * from './error-banner.component';
 export * from './error-boundary.component';
 export * from './field.component';
 export * from './form-text-field.component';
+export * from './full-screen-dialog.component';
 export * from './icon-badge.component';
 export * from './icon-button.component';
 export * from './icon.component';

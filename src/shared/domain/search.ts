@@ -1,4 +1,4 @@
-function normaliseText(text: string): string {
+export function normaliseText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

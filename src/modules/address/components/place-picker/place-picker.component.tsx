@@ -1,14 +1,13 @@
-import { Portal } from '@gorhom/portal';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Button,
+  FullScreenDialog,
   IconButton,
   Screen,
   SearchField,
   TextField,
-  useAndroidBackButton,
 } from '../../../../shared/components';
 import { maxLengths } from '../../../../shared/i18n/field-rules';
 import { createUseStyles, spacing } from '../../../../shared/theme';
@@ -27,21 +26,12 @@ interface PlacePickerProps extends PlacePickerOptions {
   onClose: () => void;
 }
 
-/** Open while mounted. It covers the screen, because a sheet would take the map's pan gesture. */
+/** Open while mounted. */
 export function PlacePicker(props: PlacePickerProps): ReactElement {
-  useEffect(() => Keyboard.dismiss(), []);
-  useAndroidBackButton(props.onClose);
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={props.title}
-        style={StyleSheet.absoluteFill}
-      >
-        <PickerContent {...props} />
-      </View>
-    </Portal>
+    <FullScreenDialog label={props.title} onClose={props.onClose}>
+      <PickerContent {...props} />
+    </FullScreenDialog>
   );
 }
 

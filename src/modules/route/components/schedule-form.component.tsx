@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { RouteSchedule } from '../../../core/api.generated';
+import {
+  Button,
+  DateTimeField,
+  ErrorBanner,
+  SelectField,
+  WeekdayField,
+} from '../../../shared/components';
+import { WEEKDAYS } from '../../../shared/domain/calendar';
+import { useDrivers } from '../../user';
+import { defaultStartTimes, type RouteDraft } from '../domain/route-draft';
+
+interface ScheduleFormProps {
+  draft: RouteDraft;
+  /** Receives undefined when the route should stop repeating. */
+  onSubmit: (schedule: RouteSchedule | undefined) => void;
+}
+
+export function ScheduleForm({
+  draft,
+  onSubmit,
+}: ScheduleFormProps): ReactElement {
+  const { t } = useTranslation();
+  const drivers = useDrivers();
+  const { control, handleSubmit } = useForm({
+    defaultValues: draft.schedule ?? {
+      weekdays: WEEKDAYS.slice(0, 5),
+      plannedStart: defaultStartTimes[draft.type],
+      driverId: '',
+    },
+    resolver: zodResolver(
+      z.object({
+        weekdays: z
+          .array(z.enum(WEEKDAYS))
+          .min(1, t('route.schedule.weekdaysRequired')),
+        plannedStart: z.string(),
+        driverId: z.string().min(1, t('route.schedule.driverRequired')),
+      }),
+    ),
+  });
+  const weekdays = useController({ control, name: 'weekdays' });
+  const plannedStart = useController({ control, name: 'plannedStart' });
+  const driverId = useController({ control, name: 'driverId' });
+  const driverOptions = (drivers.data ?? []).map(driver => ({
+    value: driver.id,
+    label: driver.displayName,
+  }));
+  return (
+    <>
+      <WeekdayField
+        label={t('route.schedule.weekdays')}
+        error={weekdays.fieldState.error?.message}
+        values={weekdays.field.value}
+        onChange={weekdays.field.onChange}
+      />
+      <DateTimeField
+        mode="time"
+        label={t('route.schedule.start')}
+        value={plannedStart.field.value}
+        onChange={plannedStart.field.onChange}
+      />
+      <SelectField
+        label={t('route.schedule.driver')}
+        placeholder={t('route.schedule.driverPlaceholder')}
+        emptyMessage={t('route.schedule.noDrivers')}
+        icon="person-outline"
+        options={driverOptions}
+        error={driverId.fieldState.error?.message}
+        value={driverId.field.value}
+        onChange={driverId.field.onChange}
+      />
+      {drivers.isLoadingError && <ErrorBanner error={drivers.error} />}
+      <Button
+        label={t('common.done')}
+        onPress={handleSubmit(schedule => onSubmit(schedule))}
+      />
+      {draft.schedule && (
+        <Button
+          label={t('route.schedule.clear')}
+          variant="dangerText"
+          isCompact
+          onPress={() => onSubmit(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import {
+  getPathMetres,
+  optimiseStopOrder,
+  shortenStopOrder,
+} from '../../../../shared/domain/stop-order';
+import type { DraftStop } from '../../domain/draft-stops';
+import { listStops, type RouteDraft } from '../../domain/route-draft';
+import type { DraftState } from './use-route-draft.hook';
+
+/** A smaller difference would show as "0.0 km". */
+export const MIN_VISIBLE_METRES = 50;
+
+export interface OptimisationResult {
+  isReordered: boolean;
+  /** Negative where nearest neighbour is longer than the order before it. */
+  savedMetres: number;
+  undo: () => void;
+}
+
+export interface Optimisation {
+  optimise: () => void;
+  /** Present from Optimise until the next change to the stops. */
+  result?: OptimisationResult;
+  shorterOffer?: { savedMetres: number; accept: () => void };
+}
+
+interface Reordering {
+  before: RouteDraft;
+  after: RouteDraft;
+  isShortened: boolean;
+}
+
+const measureDraft = (draft: RouteDraft): number =>
+  getPathMetres(listStops(draft));
+
+function reorderDraft(
+  draft: RouteDraft,
+  orderStops: typeof optimiseStopOrder<DraftStop>,
+): RouteDraft {
+  const stops = orderStops(listStops(draft), draft.type);
+  return { ...draft, homeStops: stops.filter(stop => stop !== draft.centre) };
+}
+
+/** Starts from the better of the two orders, so that the result never loses to the user's own. */
+function findShorterDraft({ before, after }: Reordering): RouteDraft {
+  const start = measureDraft(before) < measureDraft(after) ? before : after;
+  return reorderDraft(start, shortenStopOrder);
+}
+
+export function useOptimisation({
+  draft,
+  updateDraft,
+}: DraftState): Optimisation {
+  const [reordering, setReordering] = useState<Reordering>();
+  // Deferred, so that the optimised order is drawn before the search runs.
+  const searched = useDeferredValue(reordering);
+  const shorter = useMemo(
+    () => searched && !searched.isShortened && findShorterDraft(searched),
+    [searched],
+  );
+
+  const applyReordering = (next: Reordering): void => {
+    setReordering(next);
+    updateDraft({ homeStops: next.after.homeStops });
+  };
+  const isCurrent =
+    reordering?.after.homeStops === draft.homeStops &&
+    reordering.after.type === draft.type;
+  // A second press keeps the order that Undo restores.
+  const before = isCurrent ? reordering.before : draft;
+  const optimise = (): void =>
+    applyReordering({
+      before,
+      after: reorderDraft(before, optimiseStopOrder),
+      isShortened: false,
+    });
+  if (!isCurrent) {
+    return { optimise };
+  }
+
+  const metres = measureDraft(draft);
+  const result = {
+    isReordered: before.homeStops.some(
+      (stop, index) => stop !== draft.homeStops[index],
+    ),
+    savedMetres: measureDraft(before) - metres,
+    undo: () => updateDraft({ homeStops: before.homeStops }),
+  };
+  if (!shorter || searched !== reordering) {
+    return { optimise, result };
+  }
+  const offer = {
+    savedMetres: metres - measureDraft(shorter),
+    accept: () =>
+      applyReordering({ before, after: shorter, isShortened: true }),
+  };
+  const isWorthOffering = offer.savedMetres >= MIN_VISIBLE_METRES;
+  return {
+    optimise,
+    result,
+    shorterOffer: isWorthOffering ? offer : undefined,
+  };
+}
