@@ -48,3 +48,10 @@ func (t *Trip) FollowSchedule(schedule Schedule, now time.Time) {
 func (t Trip) IsOverdue(location *time.Location, now time.Time) bool {
 	return t.Date.At(t.PlannedStart, location).Before(now)
 }
+
+// IsDeletable reports whether a Scheduled trip can vanish without a trace. It cannot when an offline
+// driver may run it from their phone's copy, or when a passenger was moved to it for the day.
+func (t Trip) IsDeletable(today Date) bool {
+	mayRunOffline := t.Date <= today || (t.IsDownloaded && t.Date == today.AddDays(1))
+	return !mayRunOffline && len(t.PassengerChanges) == 0
+}

@@ -33,6 +33,8 @@ type Trip struct {
 	IsDriverChanged  bool
 	IsStartChanged   bool
 	PassengerChanges List[PassengerChange]
+	// IsDownloaded is set once a driver has read the trip while it was Scheduled.
+	IsDownloaded bool
 	// PassengerRemovals is maintained by ReplaceStops.
 	PassengerRemovals List[PassengerRemoval]
 }

@@ -148,6 +148,6 @@ func TestLongManifestContinuesOnNextPage(t *testing.T) {
 
 	text := readPDFText(t, plan.Coordinator.Get(plan.BuildPath("/manifest")))
 
-	_, secondPage, _ := strings.Cut(text, "Page 2")
+	_, secondPage, _ := strings.Cut(text, "Page 1 of 2")
 	assert.Contains(t, secondPage, "Passenger 11")
 }

@@ -156,11 +156,24 @@ func TestClosureOfTodayCancelsTripAndTellsFamily(t *testing.T) {
 	plan := apitest.CreatePlan(t)
 	family := plan.Coordinator.CreateFamilyMember(plan.Ana.ID)
 	plan.RepeatRoute("08:00", "mon")
+	socket := family.OpenSocket("")
 
 	plan.Coordinator.UpdateOrganisation(apitest.JSON{"closureDates": []string{apitest.Today}})
 
 	assert.Equal(t, openapi.TripStateCancelled, plan.Driver.GetTripOn(apitest.Today).State)
+	socket.WaitForTopic(openapi.SocketTopicNotices)
 	assert.Len(t, apitest.Decode[openapi.NoticeList](family.Get("/notices")).Items, 1)
+}
+
+func TestClosureOfTomorrowCancelsTripThatDriverHasDownloaded(t *testing.T) {
+	t.Parallel()
+	plan := apitest.CreatePlan(t)
+	plan.RepeatRoute("08:00", "tue")
+	trip := plan.Driver.GetTripOn("2027-01-12")
+
+	plan.Coordinator.UpdateOrganisation(apitest.JSON{"closureDates": []string{"2027-01-12"}})
+
+	assert.Equal(t, openapi.TripStateCancelled, plan.Driver.GetTrip(trip.ID).State)
 }
 
 func TestAttendanceDaysDecideWhoIsOnTrip(t *testing.T) {

@@ -2,6 +2,7 @@ package pdf
 
 import (
 	"slices"
+	"strings"
 
 	"daylift/server/internal/domain"
 	"daylift/server/internal/i18n"
@@ -58,12 +59,14 @@ func (d *document) drawCard(printout domain.Printout, passenger domain.Passenger
 	d.drawLabel(footer, textStyle{regular, 7, colorSecondary}, left, footerTop+1, card.width-2*cardPadding)
 }
 
-// drawCardName uses the largest type in which the whole name fits area.
+// drawCardName uses the largest type in which the whole name fits area, and breaks a word only below minWholeWordSize.
 func (d *document) drawCardName(passenger domain.Passenger, area box) {
+	const minWholeWordSize = 7
 	d.checkName(passenger)
-	for style := (textStyle{bold, 14, colorText}); ; style.size *= 0.9 {
+	for style := (textStyle{bold, 14, colorText}); ; style.size *= 0.95 {
 		lines := d.wrapText(passenger.Name, style, area.width)
-		if float64(len(lines))*style.getLineHeight() <= area.height {
+		breaksWord := len(strings.Fields(strings.Join(lines, " "))) > len(strings.Fields(passenger.Name))
+		if float64(len(lines))*style.getLineHeight() <= area.height && (!breaksWord || style.size < minWholeWordSize) {
 			d.drawLines(lines, style, area.left, area.top)
 			return
 		}

@@ -48,14 +48,23 @@ func RenderManifest(reader domain.Principal, printout domain.Printout, trip doma
 		m.drawStop(index, stop)
 	}
 	m.drawVehicleCheck()
+	m.drawFooters()
 	return m.finish()
 }
 
 func (m *manifest) addPage() {
 	m.pdf.AddPage()
-	footer := m.translate("manifest.footer", i18n.Values{"Name": m.trip.Name, "Date": m.formatDate(), "Page": m.pdf.GetNumberOfPages()})
-	m.drawLabel(footer, captionStyle, contentLeft, contentBottom+14, contentWidth)
 	m.y = contentTop
+}
+
+// drawFooters gives the page count, so that a driver notices a missing sheet.
+func (m *manifest) drawFooters() {
+	pageCount := m.pdf.GetNumberOfPages()
+	for page := 1; page <= pageCount; page++ {
+		m.recordError(m.pdf.SetPage(page))
+		footer := m.translate("manifest.footer", i18n.Values{"Name": m.trip.Name, "Date": m.formatDate(), "Page": page, "PageCount": pageCount})
+		m.drawLabel(footer, captionStyle, contentLeft, contentBottom+14, contentWidth)
+	}
 }
 
 // reserveHeight starts a new page unless height fits on this one.

@@ -15,8 +15,8 @@ const (
 	timeFieldWidth  = 74.0
 	timeFieldGap    = 8.0
 	timeFieldsLeft  = contentRight - 2*timeFieldWidth - timeFieldGap
-	// maxPrintedContactCount keeps the tallest possible row within one page.
-	maxPrintedContactCount = 3
+	// maxUnbrokenHeight is the height above which a row, with a long note, may continue on the next page.
+	maxUnbrokenHeight = 200.0
 )
 
 type paragraph struct {
@@ -24,7 +24,7 @@ type paragraph struct {
 	style textStyle
 }
 
-// passengerRow is measured before it is drawn, so that a page break never splits it.
+// passengerRow is measured before it is drawn, so that a page break can come before it.
 type passengerRow struct {
 	passenger     domain.Passenger
 	status        domain.PassengerTripStatus
@@ -53,7 +53,7 @@ func (m *manifest) layOutPassenger(passenger domain.TripPassenger) passengerRow 
 	addParagraph(textStyle{bold, 9, colorError}, m.describeAbsence(passenger, row.status))
 	addParagraph(textStyle{bold, 9, colorPrimary}, m.listNeeds(passenger.Passenger)...)
 	addParagraph(textStyle{regular, 9, colorText}, passenger.DriverNote)
-	for _, contact := range passenger.Contacts[:min(len(passenger.Contacts), maxPrintedContactCount)] {
+	for _, contact := range passenger.Contacts {
 		addParagraph(detailStyle, contact.Name, contact.Relationship, contact.Phone)
 	}
 
@@ -61,7 +61,7 @@ func (m *manifest) layOutPassenger(passenger domain.TripPassenger) passengerRow 
 	if row.needsReceiver = passenger.HandoverRequired && m.trip.Type == domain.RouteAfternoon; row.needsReceiver {
 		fieldsHeight *= 2
 	}
-	row.height = max(textHeight, fieldsHeight) + 2*rowPadding
+	row.height = min(max(textHeight, fieldsHeight)+2*rowPadding, maxUnbrokenHeight)
 	return row
 }
 
@@ -93,10 +93,6 @@ func (m *manifest) drawPassenger(row passengerRow) {
 	m.reserveHeight(row.height)
 	top := m.y + rowPadding
 	m.drawPortrait(row.passenger, m.printout.PhotoByPassengerID[row.passenger.ID], box{contentLeft + 6, top, rowPortraitSide, rowPortraitSide})
-	textTop := top
-	for _, paragraph := range row.paragraphs {
-		textTop = m.drawLines(paragraph.lines, paragraph.style, rowTextLeft, textTop)
-	}
 
 	field := box{timeFieldsLeft, top, timeFieldWidth, rowPortraitSide - 4}
 	m.drawField("pickedUp", m.formatRecordedTime(row.status.PickupAt), field)
@@ -109,7 +105,19 @@ func (m *manifest) drawPassenger(row passengerRow) {
 		}
 		m.drawField("receivedBy", receiver, box{timeFieldsLeft, field.getBottom() + 6, contentRight - timeFieldsLeft, field.height})
 	}
-	m.y += row.height
+
+	pageCount, bottom := m.pdf.GetNumberOfPages(), m.y+row.height
+	m.y = top
+	for _, paragraph := range row.paragraphs {
+		for _, line := range paragraph.lines {
+			m.reserveHeight(paragraph.style.getLineHeight())
+			m.y = m.drawLines([]string{line}, paragraph.style, rowTextLeft, m.y)
+		}
+	}
+	m.y += rowPadding
+	if m.pdf.GetNumberOfPages() == pageCount {
+		m.y = max(m.y, bottom)
+	}
 }
 
 // drawField draws a box to write in, with value if the trip has recorded one.

@@ -32,6 +32,7 @@ func (s *Service) UpdateOrganisation(ctx context.Context, caller domain.Principa
 	if err := checkOwnOrganisation(caller, orgID); err != nil {
 		return domain.Organisation{}, err
 	}
+	var notices []domain.Notice
 	err := s.withOrganisationLock(ctx, caller, func(tx *gorm.DB, organisation domain.Organisation) (err error) {
 		isCentreMoved := update.Centre != nil && (organisation.Centre == nil || *organisation.Centre != *update.Centre)
 		if isCentreMoved {
@@ -52,20 +53,19 @@ func (s *Service) UpdateOrganisation(ctx context.Context, caller domain.Principa
 		if caller.Location, err = domain.LoadLocation(organisation.Timezone); err != nil {
 			return err
 		}
-		if isCentreMoved {
-			if err := saveAddresses(tx, orgID, []domain.Place{*update.Centre}); err != nil {
-				return err
-			}
-			if err := s.moveCentreStops(tx, caller, *update.Centre); err != nil {
-				return err
-			}
+		if notices, err = s.syncPlan(tx, orgID); err != nil || !isCentreMoved {
+			return err
 		}
-		return s.syncScheduledTrips(tx, caller)
+		if err := saveAddresses(tx, orgID, []domain.Place{*update.Centre}); err != nil {
+			return err
+		}
+		return s.moveCentreStops(tx, caller, *update.Centre)
 	})
 	if err != nil {
 		return domain.Organisation{}, err
 	}
 	s.publishPlanChange(orgID)
+	s.publishNotices(orgID, notices)
 	return findOrganisation(s.db(ctx), orgID)
 }
 

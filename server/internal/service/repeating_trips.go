@@ -44,19 +44,23 @@ func buildMissingTrips(tx *gorm.DB, plan organisationPlan) ([]domain.Trip, error
 	return trips, nil
 }
 
-// withdrawTrips deletes Scheduled trips that the plan no longer has. It cancels, and so tells the families of,
-// a trip of today, which an offline driver may have started, and one with one-day passenger changes.
-func (s *Service) withdrawTrips(tx *gorm.DB, orgID uuid.UUID, trips []domain.Trip, today domain.Date) error {
+// withdrawTrips deletes or cancels Scheduled trips that the plan no longer has, and returns the notices of the cancelled ones.
+func (s *Service) withdrawTrips(tx *gorm.DB, orgID uuid.UUID, trips []domain.Trip, today domain.Date) ([]domain.Notice, error) {
 	var deletedTripIDs []uuid.UUID
+	var notices []domain.Notice
 	for _, trip := range trips {
-		if trip.Date > today && len(trip.PassengerChanges) == 0 {
+		if trip.IsDeletable(today) {
 			deletedTripIDs = append(deletedTripIDs, trip.ID)
-		} else if _, err := s.cancelLockedTrip(tx, &trip, today); err != nil {
-			return err
+			continue
 		}
+		created, err := s.cancelLockedTrip(tx, &trip, today)
+		if err != nil {
+			return nil, err
+		}
+		notices = append(notices, created...)
 	}
 	if len(deletedTripIDs) == 0 {
-		return nil
+		return notices, nil
 	}
-	return scopeToOrganisation(tx, orgID).Delete(&domain.Trip{}, matchAnyID("id", deletedTripIDs)).Error
+	return notices, scopeToOrganisation(tx, orgID).Delete(&domain.Trip{}, matchAnyID("id", deletedTripIDs)).Error
 }

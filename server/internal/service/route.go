@@ -25,11 +25,11 @@ func (s *Service) GetRoute(ctx context.Context, caller domain.Principal, routeID
 // CreateRoute stores route and creates the trips of its schedule. A repeated ID returns the stored route.
 func (s *Service) CreateRoute(ctx context.Context, caller domain.Principal, route domain.Route) (domain.Route, error) {
 	route.OrgID = caller.OrgID
-	err := s.changePlan(ctx, caller.OrgID, func(tx *gorm.DB) error {
+	err := s.changeSchedules(ctx, caller.OrgID, func(tx *gorm.DB) ([]domain.Notice, error) {
 		var stored domain.Route
 		if lookup := scopeToOrganisation(tx, caller.OrgID).Find(&stored, "id = ?", route.ID); lookup.Error != nil || lookup.RowsAffected > 0 {
 			route = stored
-			return lookup.Error
+			return nil, lookup.Error
 		}
 		return s.saveRoute(tx, caller, &route)
 	})
@@ -39,13 +39,13 @@ func (s *Service) CreateRoute(ctx context.Context, caller domain.Principal, rout
 // ReplaceRoute stores route, unless its UpdatedAt is not that of the stored route.
 func (s *Service) ReplaceRoute(ctx context.Context, caller domain.Principal, route domain.Route) (domain.Route, error) {
 	route.OrgID = caller.OrgID
-	err := s.changePlan(ctx, caller.OrgID, func(tx *gorm.DB) error {
+	err := s.changeSchedules(ctx, caller.OrgID, func(tx *gorm.DB) ([]domain.Notice, error) {
 		stored, err := findByID[domain.Route](tx, caller.OrgID, route.ID)
 		if err != nil {
-			return err
+			return nil, err
 		}
 		if !stored.UpdatedAt.Equal(route.UpdatedAt) {
-			return domain.Errorf(domain.CodeStaleRoute, "updatedAt is not that of the stored route %s", route.ID).WithField("updatedAt")
+			return nil, domain.Errorf(domain.CodeStaleRoute, "updatedAt is not that of the stored route %s", route.ID).WithField("updatedAt")
 		}
 		return s.saveRoute(tx, caller, &route)
 	})
@@ -53,7 +53,7 @@ func (s *Service) ReplaceRoute(ctx context.Context, caller domain.Principal, rou
 }
 
 // saveRoute validates and stores a coordinator's route, and applies it to its trips.
-func (s *Service) saveRoute(tx *gorm.DB, caller domain.Principal, route *domain.Route) error {
+func (s *Service) saveRoute(tx *gorm.DB, caller domain.Principal, route *domain.Route) ([]domain.Notice, error) {
 	route.Name = strings.TrimSpace(route.Name)
 	places := make([]domain.Place, len(route.Stops))
 	for index, stop := range route.Stops {
@@ -63,23 +63,23 @@ func (s *Service) saveRoute(tx *gorm.DB, caller domain.Principal, route *domain.
 		}
 	}
 	if err := route.Validate(); err != nil {
-		return err
+		return nil, err
 	}
 	if err := checkRoutePassengers(tx, *route); err != nil {
-		return err
+		return nil, err
 	}
 	if route.Schedule != nil {
 		if err := checkDriver(tx, caller.OrgID, route.Schedule.DriverID, "schedule.driverId"); err != nil {
-			return err
+			return nil, err
 		}
 	}
 	if err := s.storeRoute(tx, route); err != nil {
-		return err
+		return nil, err
 	}
 	if err := saveAddresses(tx, caller.OrgID, places); err != nil {
-		return err
+		return nil, err
 	}
-	return s.syncScheduledTrips(tx, caller)
+	return s.syncPlan(tx, caller.OrgID)
 }
 
 // storeRoute inserts or replaces route. UpdatedAt always advances, even if the clock has not, and

@@ -12,29 +12,30 @@ import (
 
 // DeleteRoute deletes a route and withdraws its Scheduled trips from today on. Its other trips stay, without a route.
 func (s *Service) DeleteRoute(ctx context.Context, caller domain.Principal, routeID uuid.UUID) error {
-	return s.changePlan(ctx, caller.OrgID, func(tx *gorm.DB) error {
+	return s.changeSchedules(ctx, caller.OrgID, func(tx *gorm.DB) ([]domain.Notice, error) {
 		route, err := findByID[domain.Route](tx, caller.OrgID, routeID)
 		if err != nil {
-			return err
+			return nil, err
 		}
 		var trips []domain.Trip
 		today := s.today(caller)
 		err = scopeToOrganisation(tx, caller.OrgID).Clauses(forUpdate).
 			Find(&trips, "route_id = ? AND (is_open OR (state = ? AND date >= ?))", routeID, domain.TripScheduled, today).Error
 		if err != nil {
-			return err
+			return nil, err
 		}
 		if slices.ContainsFunc(trips, func(trip domain.Trip) bool { return trip.IsOpen }) {
-			return domain.Errorf(domain.CodeRouteInUse, "route %s has an open trip", routeID).WithNames([]string{route.Name})
+			return nil, domain.Errorf(domain.CodeRouteInUse, "route %s has an open trip", routeID).WithNames([]string{route.Name})
 		}
-		if err := s.withdrawTrips(tx, caller.OrgID, trips, today); err != nil {
-			return err
+		notices, err := s.withdrawTrips(tx, caller.OrgID, trips, today)
+		if err != nil {
+			return nil, err
 		}
 		err = scopeToOrganisation(tx, caller.OrgID).Model(&domain.Trip{}).Where("route_id = ?", routeID).Update("route_id", nil).Error
 		if err != nil {
-			return err
+			return nil, err
 		}
-		return tx.Delete(&route).Error
+		return notices, tx.Delete(&route).Error
 	})
 }
 

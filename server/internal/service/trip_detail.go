@@ -31,6 +31,9 @@ func (s *Service) GetTrip(ctx context.Context, caller domain.Principal, tripID u
 		return err
 	}, readSnapshot)
 	detail.FetchedAt = fetchedAt
+	if err == nil && caller.Role == domain.RoleDriver && detail.State == domain.TripScheduled && !detail.IsDownloaded {
+		err = scopeToOrganisation(s.db(ctx), caller.OrgID).Model(&domain.Trip{}).Where("id = ?", tripID).Update("is_downloaded", true).Error
+	}
 	return detail, err
 }
 

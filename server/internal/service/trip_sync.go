@@ -42,22 +42,29 @@ func (s *Service) ExtendSchedules(ctx context.Context) error {
 	return errors.Join(failures...)
 }
 
-// syncScheduledTrips brings the organisation's Scheduled trips, from today on, in line with
-// its routes, schedules, closure dates, attendance days and planned absences. It writes only what differs.
+// syncScheduledTrips is syncPlan for a change that cancels no trip: one that leaves schedules and closure dates alone.
 func (s *Service) syncScheduledTrips(tx *gorm.DB, caller domain.Principal) error {
-	plan, err := s.loadOrganisationPlan(tx, caller.OrgID)
+	_, err := s.syncPlan(tx, caller.OrgID)
+	return err
+}
+
+// syncPlan brings the organisation's Scheduled trips, from today on, in line with
+// its routes, schedules, closure dates, attendance days and planned absences. It writes only what differs.
+// It returns the notices of the trips that it cancelled, for publishNotices.
+func (s *Service) syncPlan(tx *gorm.DB, orgID uuid.UUID) ([]domain.Notice, error) {
+	plan, err := s.loadOrganisationPlan(tx, orgID)
 	if err != nil || len(plan.routes) == 0 {
-		return err
+		return nil, err
 	}
 	var stored []domain.Trip
 	err = scopeToOrganisation(tx, plan.orgID).Clauses(forUpdate).
 		Find(&stored, "date >= ? AND state = ? AND route_id IS NOT NULL", plan.today, domain.TripScheduled).Error
 	if err != nil {
-		return err
+		return nil, err
 	}
 	created, err := buildMissingTrips(tx, plan)
 	if err != nil {
-		return err
+		return nil, err
 	}
 
 	routeByID := indexByID(plan.routes, func(route domain.Route) uuid.UUID { return route.ID })
@@ -74,13 +81,14 @@ func (s *Service) syncScheduledTrips(tx *gorm.DB, caller domain.Principal) error
 			changed = append(changed, planned)
 		}
 	}
-	if err := s.withdrawTrips(tx, plan.orgID, withdrawn, plan.today); err != nil {
-		return err
+	notices, err := s.withdrawTrips(tx, plan.orgID, withdrawn, plan.today)
+	if err != nil {
+		return nil, err
 	}
 	if err := storePlannedTrips(tx, slices.Concat(changed, created)); err != nil {
-		return err
+		return nil, err
 	}
-	return syncPlannedStatuses(tx, plan.orgID, slices.Concat(kept, created), plan.attendance)
+	return notices, syncPlannedStatuses(tx, plan.orgID, slices.Concat(kept, created), plan.attendance)
 }
 
 // loadOrganisationPlan reads the time zone again, because the caller's transaction may have changed it.

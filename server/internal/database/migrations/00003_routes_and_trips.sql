@@ -29,6 +29,7 @@ CREATE TABLE trips (
     schedule_date      date,
     is_driver_changed  boolean NOT NULL DEFAULT false,
     is_start_changed   boolean NOT NULL DEFAULT false,
+    is_downloaded      boolean NOT NULL DEFAULT false,
     passenger_changes  jsonb NOT NULL DEFAULT '[]',
     passenger_removals jsonb NOT NULL DEFAULT '[]',
     start_client_id    uuid,
