@@ -9,4 +9,5 @@ export * from './use-language.hook';
 export * from './use-now.hook';
 export * from './use-permission.hook';
 export * from './use-refresh-control.hook';
+export * from './use-share-download.hook';
 export * from './use-toast.hook';
