@@ -1,4 +1,4 @@
-const EmptyScreen = (): null => null;
-export const StatusScreen = EmptyScreen;
-export const NoticesScreen = EmptyScreen;
-export const useUnreadNoticeCount = (): number => 0;
+export { getNoticesQuery, useUnreadNoticeCount } from './family.queries';
+export { NoticesScreen } from './screens/notices/notices.screen';
+export { StatusScreen } from './screens/status/status.screen';
+export { useDescribeNotice } from './use-describe-notice.hook';

@@ -1,1 +1,1 @@
-export const LiveUpdates = (): null => null;
+export { LiveUpdates } from './components/live-updates.component';
