@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import {
   act,
   configure,
@@ -88,6 +89,8 @@ export async function createAppHarness(
     doNotFake: ['nextTick', 'queueMicrotask'],
   });
   await AsyncStorage.clear();
+  // The manager is global, so an earlier test may have left it in the background.
+  focusManager.setFocused(undefined);
   const server = new FakeServer();
   const controller = new DeviceController({ timezone: TIMEZONE });
   connectServer(server, controller);

@@ -3,6 +3,7 @@ import {
   type InfiniteQueryObserverOptions,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useIsMutating,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -48,10 +49,13 @@ export function getNoticesQuery(
   };
 }
 
+/** Shows every notice as read while the request that marks them runs, so that a failure needs no rollback. */
 export function useNotices(): UseInfiniteQueryResult<NoticePages> {
+  const isMarkingRead = useIsMutating({ mutationKey: queryKeys.notices }) > 0;
   return useInfiniteQuery({
     ...getNoticesQuery(useApi()),
     refetchInterval: POLLING_INTERVAL_MS,
+    select: isMarkingRead ? markPagesRead : undefined,
   });
 }
 
@@ -59,38 +63,27 @@ export function useUnreadNoticeCount(): number {
   return useNotices().data?.pages[0]?.unreadCount ?? 0;
 }
 
-/** Marks the given notices and all earlier ones. The list changes at once, and changes back after a failure. */
+/** Marks the given notices and all earlier ones. It stays pending until the list is refetched. */
 export function useMarkNoticesRead(): UseMutationResult<void, Error, string[]> {
   const api = useApi();
   const queryClient = useQueryClient();
-  const queryKey = queryKeys.notices;
   return useMutation({
+    mutationKey: queryKeys.notices,
     mutationFn: noticeIds =>
       markNoticesRead(api, { noticeIds, includeEarlier: true }),
-    onMutate: async () => {
-      await queryClient.cancelQueries({ queryKey });
-      const previous = queryClient.getQueryData<NoticePages>(queryKey);
-      queryClient.setQueryData(
-        queryKey,
-        previous && { ...previous, pages: previous.pages.map(markPageRead) },
-      );
-      return previous;
-    },
-    // After a sign-out the cache is empty, and must stay so.
-    onError: (_error, _noticeIds, previous) =>
-      queryClient.setQueryData<NoticePages>(
-        queryKey,
-        current => current && previous,
-      ),
-    onSettled: () => queryClient.invalidateQueries({ queryKey }),
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: queryKeys.notices }),
   });
 }
 
-function markPageRead(page: NoticeList): NoticeList {
+function markPagesRead({ pages, pageParams }: NoticePages): NoticePages {
   const readAt = new Date().toISOString();
   return {
-    ...page,
-    unreadCount: 0,
-    items: page.items.map(notice => ({ readAt, ...notice })),
+    pageParams,
+    pages: pages.map(page => ({
+      ...page,
+      unreadCount: 0,
+      items: page.items.map(notice => ({ readAt, ...notice })),
+    })),
   };
 }

@@ -23,7 +23,7 @@ async function openNoticesAfterPickup(setup?: DeviceSetup) {
 test('the tab counts unread notices', async () => {
   await openNoticesAfterPickup();
 
-  expect(getNoticesTab()).toHaveTextContent(/1/);
+  await waitFor(() => expect(getNoticesTab()).toHaveTextContent(/1/));
 });
 
 test('leaving the list marks its notices as read', async () => {
