@@ -7,7 +7,7 @@ export const useAppSelector = useSelector.withTypes<RootState>();
 
 export const PersistorContext = createContext<Persistor | null>(null);
 
-/** `flush()` resolves once the state is on disk. */
+/** `flush()` resolves once the state is on disk, and rejects when the write fails. */
 export function usePersistor(): Persistor {
   const persistor = useContext(PersistorContext);
   if (!persistor) {

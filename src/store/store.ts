@@ -13,11 +13,14 @@ import {
 } from 'redux-persist';
 import { sessionSlice } from '../modules/auth';
 import { preferencesSlice } from '../modules/settings';
+import { tripCacheSlice, writeQueueSlice } from '../modules/trip';
 import { migrations, STORE_VERSION } from './migrations';
 
 const rootReducer = combineReducers({
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
+  tripCache: tripCacheSlice.reducer,
+  writeQueue: writeQueueSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -26,6 +29,7 @@ export function createAppStore(): {
   store: Store<RootState>;
   persistor: Persistor;
 } {
+  let writeError: Error | undefined;
   const reducer = persistReducer(
     {
       key: 'daylift',
@@ -34,6 +38,9 @@ export function createAppStore(): {
       migrate: createMigrate(migrations),
       // By default a disk that is slow for 5 s rehydrates an empty state, which then overwrites the queue.
       timeout: 0,
+      writeFailHandler: error => {
+        writeError = error;
+      },
     },
     rootReducer,
   );
@@ -43,5 +50,14 @@ export function createAppStore(): {
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({ serializableCheck: false, immutableCheck: false }),
   });
-  return { store, persistor: persistStore(store) };
+  const persistor = persistStore(store);
+  // redux-persist's own `flush` also resolves when the write has failed.
+  const flush = async (): Promise<void> => {
+    writeError = undefined;
+    await persistor.flush();
+    if (writeError) {
+      throw writeError;
+    }
+  };
+  return { store, persistor: { ...persistor, flush } };
 }

@@ -1,11 +1,5 @@
-import type { ReactNode } from 'react';
-export type TripParamList = { Today: undefined };
-const EmptyScreen = (): null => null;
-export const tripScreens = { Today: EmptyScreen };
-export const DriverProvider = ({
-  children,
-}: {
-  children: ReactNode;
-}): ReactNode => children;
-/** The number of the signed-in user's writes that the server does not have yet. */
-export const useUnsentWriteCount = (): number => 0;
+export { DriverProvider } from './components/driver-provider.component';
+export { useUnsentWriteCount } from './hooks/use-unsent-write-count.hook';
+export { tripCacheSlice } from './store/trip-cache.slice';
+export { writeQueueSlice } from './store/write-queue.slice';
+export { type TripParamList, tripScreens } from './trip.routes';

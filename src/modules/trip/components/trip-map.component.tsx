@@ -1,0 +1,133 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Coordinates } from '../../../core/api.generated';
+import type { MapMarker } from '../../../platform/map';
+import { usePlatform } from '../../../platform/platform.context';
+import { Marker } from '../../../shared/components';
+import type { StopProgress } from '../../../shared/domain/stop-progress';
+import { createUseStyles, radii } from '../../../shared/theme';
+import {
+  getStopName,
+  getStopNumber,
+  isSkipped,
+  type Itinerary,
+} from '../domain/itinerary';
+import { usePosition } from '../hooks/use-position.hook';
+
+interface TripMapProps {
+  itinerary: Itinerary;
+  /** `route` shows every stop and does not move; `nextStop` follows the vehicle. */
+  focus: 'route' | 'nextStop';
+}
+
+export function TripMap({ itinerary, focus }: TripMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { Map } = usePlatform();
+  const styles = useStyles();
+  const { fix } = usePosition();
+  const { stops, remainingStops, currentStop } = itinerary;
+
+  const stopMarkers = useMemo(
+    () =>
+      itinerary.stops.map((stop): MapMarker => {
+        const number = getStopNumber(itinerary, stop);
+        const isCurrent = stop === itinerary.currentStop;
+        return {
+          key: [
+            stop.key,
+            number,
+            isCurrent,
+            stop.isFinal,
+            isSkipped(stop),
+          ].join(),
+          coordinates: stop.stop,
+          icon: <StopMarker itinerary={itinerary} stop={stop} />,
+          accessibilityLabel: t('trip.map.stop', {
+            number,
+            name: getStopName(stop),
+          }),
+        };
+      }),
+    [itinerary, t],
+  );
+  const vehicleMarkers: MapMarker[] = fix
+    ? [
+        {
+          key: 'vehicle',
+          coordinates: fix,
+          icon: (
+            <View style={styles.halo}>
+              <View style={styles.dot} />
+            </View>
+          ),
+          accessibilityLabel: t('trip.map.vehicle'),
+        },
+      ]
+    : [];
+
+  const isFollowing = focus === 'nextStop';
+  const origin = fix && isFollowing ? [fix] : [];
+  const pathStops = isFollowing ? remainingStops : stops;
+  const focusStops = isFollowing && currentStop ? [currentStop] : stops;
+  return (
+    <Map
+      isInteractive={isFollowing}
+      markers={[...stopMarkers, ...vehicleMarkers]}
+      path={[...origin, ...pathStops.map(({ stop }) => stop)]}
+      focusPoints={[
+        ...origin.map(roundCoordinates),
+        ...focusStops.map(({ stop }) => stop),
+      ]}
+    />
+  );
+}
+
+/** To about 100 m, so that the map refits as the vehicle travels and not on every fix. */
+function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
+  return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
+}
+
+export function StopMarker({
+  itinerary,
+  stop,
+}: {
+  itinerary: Itinerary;
+  stop: StopProgress;
+}): ReactElement {
+  if (isSkipped(stop)) {
+    return <Marker content="remove" color="textMuted" />;
+  }
+  if (stop.isFinal) {
+    return <Marker content="checkmark" color="success" />;
+  }
+  return (
+    <Marker
+      content={
+        stop.stop.kind === 'centre'
+          ? 'business'
+          : getStopNumber(itinerary, stop)
+      }
+      color={stop === itinerary.currentStop ? 'primary' : 'textSecondary'}
+    />
+  );
+}
+
+const useStyles = createUseStyles(colors => ({
+  halo: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: `${colors.focus}40`,
+  },
+  dot: {
+    width: 20,
+    height: 20,
+    borderRadius: radii.round,
+    borderWidth: 3,
+    borderColor: colors.surface,
+    backgroundColor: colors.focus,
+  },
+}));

@@ -1,0 +1,59 @@
+import type { Trip } from '../../../core/api.generated';
+import {
+  isFinalForAction,
+  listRemainingStops,
+  listStopProgress,
+  type StopProgress,
+} from '../../../shared/domain/stop-progress';
+
+/** The stop that the driver chose as the next, or has arrived at. It exists on the phone only. */
+export interface StopSelection {
+  stopKey: string;
+  hasArrived: boolean;
+}
+
+export interface Itinerary {
+  stops: StopProgress[];
+  /** In visiting order. */
+  remainingStops: StopProgress[];
+  /** The stop that the driver is at until Depart, and otherwise the next stop. */
+  currentStop: StopProgress | undefined;
+  hasArrived: boolean;
+}
+
+export function getItinerary(trip: Trip, selection?: StopSelection): Itinerary {
+  const stops = listStopProgress(trip);
+  const remainingStops = listRemainingStops(stops, selection?.stopKey);
+  const arrivedStop = selection?.hasArrived
+    ? stops.find(({ key }) => key === selection.stopKey)
+    : undefined;
+  return {
+    stops,
+    remainingStops,
+    currentStop: arrivedStop ?? remainingStops[0],
+    hasArrived: arrivedStop !== undefined,
+  };
+}
+
+/** One-based. */
+export function getStopNumber(
+  itinerary: Itinerary,
+  stop: StopProgress,
+): number {
+  return itinerary.stops.indexOf(stop) + 1;
+}
+
+/** True for a stop that needs no visit, because none of its passengers travels. */
+export function isSkipped({ statuses }: StopProgress): boolean {
+  return statuses.every(({ status }) => status === 'Absent');
+}
+
+export function getStopName({ stop }: Pick<StopProgress, 'stop'>): string {
+  return stop.label || stop.address;
+}
+
+/** The number of the stop's passengers whose status is final for it. */
+export function countDone({ statuses, action }: StopProgress): number {
+  return statuses.filter(({ status }) => isFinalForAction(status, action))
+    .length;
+}

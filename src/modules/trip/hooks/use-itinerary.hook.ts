@@ -1,0 +1,12 @@
+import { useMemo } from 'react';
+import type { Trip } from '../../../core/api.generated';
+import { useAppSelector } from '../../../store/hooks';
+import { getItinerary, type Itinerary } from '../domain/itinerary';
+import { selectStopSelection } from '../store/trip.selectors';
+
+export function useItinerary(trip: Trip): Itinerary {
+  const selection = useAppSelector(state =>
+    selectStopSelection(state, trip.id),
+  );
+  return useMemo(() => getItinerary(trip, selection), [trip, selection]);
+}

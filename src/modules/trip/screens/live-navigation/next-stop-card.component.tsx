@@ -1,0 +1,142 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Trip } from '../../../../core/api.generated';
+import {
+  AppText,
+  AvatarStack,
+  Banner,
+  Button,
+  Column,
+  Row,
+  SectionHeader,
+} from '../../../../shared/components';
+import {
+  isFinalForAction,
+  type StopProgress,
+} from '../../../../shared/domain/stop-progress';
+import { useFormatter } from '../../../../shared/hooks';
+import { RiderProfile } from '../../components/rider-profile.component';
+import { TripBanners } from '../../components/trip-banners.component';
+import { getStopName, type Itinerary } from '../../domain/itinerary';
+import { estimateStops, NO_ESTIMATE } from '../../domain/position';
+import { listRiders } from '../../domain/rider';
+import { useOpenDirections } from '../../hooks/use-open-directions.hook';
+import { usePosition } from '../../hooks/use-position.hook';
+
+/** A longer list is shown as overlapping photos. */
+const MAX_PROFILE_COUNT = 3;
+
+interface NextStopCardProps {
+  trip: Trip;
+  itinerary: Itinerary;
+  stop: StopProgress;
+  onOpen: () => void;
+}
+
+export function NextStopCard({
+  trip,
+  itinerary,
+  stop,
+  onOpen,
+}: NextStopCardProps): ReactElement {
+  const { t } = useTranslation();
+  const openDirections = useOpenDirections();
+  const centre = trip.stopSnapshot.find(({ kind }) => kind === 'centre');
+  const riders = listRiders(trip, stop.statuses).filter(
+    ({ record }) => !isFinalForAction(record.status, stop.action),
+  );
+  const isGroup =
+    stop.stop.kind === 'centre' || riders.length > MAX_PROFILE_COUNT;
+  const { address } = stop.stop;
+  return (
+    <>
+      <Row style={styles.heading}>
+        <Column gap="none" isFlexible>
+          <SectionHeader
+            title={t(
+              itinerary.hasArrived
+                ? 'trip.navigation.currentStop'
+                : 'trip.navigation.nextStop',
+            )}
+          />
+          <AppText variant="title">{getStopName(stop)}</AppText>
+          {!!address && address !== getStopName(stop) && (
+            <AppText variant="caption" color="textSecondary">
+              {address}
+            </AppText>
+          )}
+        </Column>
+        {!itinerary.hasArrived && <Eta stop={stop} />}
+      </Row>
+      <TripBanners trip={trip} />
+      {isGroup
+        ? riders.length > 0 && (
+            <Row isWrapping>
+              <AvatarStack people={riders} maxCount={6} />
+              <AppText variant="bodyStrong" color="textSecondary">
+                {t(`trip.navigation.group.${stop.action}`, {
+                  count: riders.length,
+                })}
+              </AppText>
+            </Row>
+          )
+        : riders.map(rider => (
+            <Fragment key={rider.id}>
+              <RiderProfile trip={trip} rider={rider} hasCareDetails />
+              {!!rider.driverNote && <Banner message={rider.driverNote} />}
+            </Fragment>
+          ))}
+      {stop.isDeferred && !stop.isFinal && centre && (
+        <>
+          <Banner
+            tone="warning"
+            title={t('trip.stop.secondVisit')}
+            message={t('trip.stop.secondVisitHint')}
+          />
+          <Button
+            label={t('trip.navigation.navigateToCentre')}
+            icon="business"
+            variant="tinted"
+            isCompact
+            onPress={() => openDirections(centre)}
+          />
+          <Button
+            label={t('trip.navigation.atCentre')}
+            variant="text"
+            isCompact
+            onPress={onOpen}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function Eta({ stop }: { stop: StopProgress }): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime, formatDuration, formatDistance } = useFormatter();
+  const { fix, now } = usePosition();
+  const estimate = fix && estimateStops(fix, [stop], now).get(stop.key);
+  return (
+    <View style={styles.eta}>
+      <AppText variant="display" color="primary" maxFontSizeMultiplier={1.3}>
+        {estimate ? formatTime(estimate.eta) : NO_ESTIMATE}
+      </AppText>
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.3}
+      >
+        {estimate
+          ? `${formatDuration(estimate.minutes)} · ${formatDistance(estimate.distanceMetres)}`
+          : t('trip.navigation.noPosition')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'flex-start' },
+  eta: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,137 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Trip } from '../../../../core/api.generated';
+import {
+  ActionSheet,
+  CardList,
+  type Choice,
+  EmptyState,
+  FilterChips,
+  IconButton,
+  Screen,
+  statusAppearances,
+} from '../../../../shared/components';
+import { spacing } from '../../../../shared/theme';
+import { AbsenceSheet } from '../../components/absence-sheet.component';
+import { RiderProfile } from '../../components/rider-profile.component';
+import { TripBanners } from '../../components/trip-banners.component';
+import { VerificationSheet } from '../../components/verification/verification-sheet.component';
+import {
+  countOnBoard,
+  filterByStatus,
+  PASSENGER_STATUSES,
+} from '../../domain/rider';
+import { useDescribeRecord } from '../../hooks/use-describe-record.hook';
+import { useRefreshTrips } from '../../trip.queries';
+import { OtherLocationSheet } from './other-location-sheet.component';
+import {
+  type StatusFilter,
+  usePassengerListViewModel,
+} from './passenger-list.view-model';
+
+export function PassengerListScreen({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const { describeLastEvent } = useDescribeRecord();
+  const refreshTrips = useRefreshTrips();
+  const {
+    riders,
+    shownRiders,
+    filter,
+    sheet,
+    setFilter,
+    setSheet,
+    listActions,
+  } = usePassengerListViewModel(trip);
+  const closeSheet = (): void => setSheet(undefined);
+
+  const choices: Choice<StatusFilter>[] = [
+    { value: 'all', label: `${t('trip.passengers.all')} ${riders.length}` },
+    ...PASSENGER_STATUSES.map(status => ({
+      value: status,
+      icon: statusAppearances[status].icon,
+      label: `${t(`common.status.${status}`)} ${filterByStatus(riders, status).length}`,
+    })),
+  ];
+
+  return (
+    <Screen
+      title={t('trip.passengers.title')}
+      subtitle={`${trip.name} · ${t('trip.onBoard', { count: countOnBoard(trip) })}`}
+    >
+      <CardList
+        items={shownRiders}
+        getKey={rider => rider.id}
+        onRefresh={refreshTrips}
+        header={
+          <>
+            <TripBanners trip={trip} />
+            <FilterChips
+              choices={choices}
+              value={filter}
+              onChange={setFilter}
+            />
+          </>
+        }
+        placeholder={
+          <EmptyState
+            icon="people-outline"
+            title={t(
+              filter === 'all'
+                ? 'trip.passengers.none'
+                : 'trip.passengers.noneWithStatus',
+            )}
+          />
+        }
+        renderItem={rider => (
+          <View style={styles.row}>
+            <RiderProfile
+              trip={trip}
+              rider={rider}
+              caption={describeLastEvent(rider.record)}
+              hasStatus
+              hasCareDetails
+              trailing={
+                listActions(rider).length > 0 ? (
+                  <IconButton
+                    icon="ellipsis-horizontal"
+                    tone="primary"
+                    label={t('trip.passengers.actions', { name: rider.name })}
+                    onPress={() => setSheet({ kind: 'actions', rider })}
+                  />
+                ) : undefined
+              }
+            />
+          </View>
+        )}
+      />
+      {sheet?.kind === 'actions' && (
+        <ActionSheet
+          title={sheet.rider.name}
+          subtitle={sheet.rider.driverNote}
+          actions={listActions(sheet.rider)}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'absence' && (
+        <AbsenceSheet rider={sheet.rider} onClose={closeSheet} />
+      )}
+      {sheet?.kind === 'otherLocation' && (
+        <OtherLocationSheet
+          rider={sheet.rider}
+          onSubmit={target => setSheet({ kind: 'verification', target })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === 'verification' && (
+        <VerificationSheet
+          trip={trip}
+          target={sheet.target}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });

@@ -1,0 +1,90 @@
+import type { Store } from '@reduxjs/toolkit';
+import { v4 as createUuid } from 'uuid';
+import type { EventCreation, Trip } from '../../../core/api.generated';
+import type { PositionFix } from '../../../platform/location';
+import {
+  findRefusal,
+  getDropoffPlace,
+} from '../../../shared/domain/status-transition';
+import type { RootState } from '../../../store/store';
+import { getFreshFix } from '../domain/position';
+import { countOnBoard, findRider } from '../domain/rider';
+import type { WriteRequest } from '../domain/trip-write';
+import type { EventDraft } from '../domain/verification';
+import { selectTrip, selectTrips } from '../store/trip.selectors';
+import { writeQueued } from '../store/write-queue.slice';
+
+// Each function reads the store's current state, and returns false without a
+// write where the server would refuse one. A double tap therefore records once.
+
+export function queueStart(store: Store<RootState>, tripId: string): boolean {
+  const trip = selectTrip(store.getState(), tripId);
+  const isAnyInProgress = selectTrips(store.getState()).some(
+    ({ state }) => state === 'InProgress',
+  );
+  if (trip?.state !== 'Scheduled' || isAnyInProgress) {
+    return false;
+  }
+  queueWrite(store, trip, { kind: 'start', body: createStamp() });
+  return true;
+}
+
+export function queueEnd(store: Store<RootState>, tripId: string): boolean {
+  const trip = selectTrip(store.getState(), tripId);
+  if (trip?.state !== 'InProgress' || countOnBoard(trip) > 0) {
+    return false;
+  }
+  const body = { ...createStamp(), vehicleEmptyConfirmed: true };
+  queueWrite(store, trip, { kind: 'end', body });
+  return true;
+}
+
+export function queueEvent(
+  store: Store<RootState>,
+  tripId: string,
+  draft: EventDraft,
+  fix: PositionFix | null,
+): boolean {
+  const trip = selectTrip(store.getState(), tripId);
+  const rider = trip && findRider(trip, draft.passengerId);
+  // A cancelled trip still takes the event of a passenger who was boarding when the news came.
+  if (!rider || trip.state === 'Scheduled' || trip.state === 'Completed') {
+    return false;
+  }
+  const freshFix = getFreshFix(fix, Date.now());
+  const stamp = createStamp();
+  const body: EventCreation = {
+    ...draft,
+    clientId: draft.clientId ?? stamp.clientId,
+    at: stamp.at,
+    lat: freshFix?.lat ?? null,
+    lng: freshFix?.lng ?? null,
+    tripFetchedAt: trip.fetchedAt,
+  };
+  const stop = trip.stopSnapshot.find(({ id }) => id === draft.stopId);
+  const place = getDropoffPlace(body, trip.type, stop?.kind);
+  if (findRefusal(rider.record, body, place, rider.handoverRequired)) {
+    return false;
+  }
+  queueWrite(store, trip, { kind: 'event', body, passengerName: rider.name });
+  return true;
+}
+
+function createStamp(): { clientId: string; at: string } {
+  return { clientId: createUuid(), at: new Date().toISOString() };
+}
+
+function queueWrite(
+  store: Store<RootState>,
+  trip: Trip,
+  request: WriteRequest,
+): void {
+  store.dispatch(
+    writeQueued({
+      ...request,
+      userId: trip.driverId,
+      tripId: trip.id,
+      tripName: trip.name,
+    }),
+  );
+}
