@@ -1,6 +1,8 @@
 package importer_test
 
 import (
+	"archive/zip"
+	"bytes"
 	"strings"
 	"testing"
 
@@ -82,6 +84,18 @@ func TestFirstAccentOnRow500IsDecoded(t *testing.T) {
 	report := planImport(t, "Name\n"+strings.Repeat("Alma Ruiz\n", 498)+"José\n")
 
 	assert.Equal(t, "José", report.Rows[498].Name)
+}
+
+func TestWorkbookOverUnzippedLimitIsRefused(t *testing.T) {
+	var content bytes.Buffer
+	archive := zip.NewWriter(&content)
+	_, err := archive.CreateRaw(&zip.FileHeader{Name: "xl/worksheets/sheet1.xml", UncompressedSize64: 65 << 20})
+	require.NoError(t, err)
+	require.NoError(t, archive.Close())
+
+	_, err = importer.ParsePassengers(content.Bytes())
+
+	assert.ErrorContains(t, err, "unzip size exceeds")
 }
 
 func TestCommaInSingleColumnIsText(t *testing.T) {

@@ -100,14 +100,14 @@ func (t Table) VisitRows(maxRowCount int, visit func(Row)) error {
 func findHeader(source rowSource, isHeading func(string) bool) Table {
 	table := Table{source: source}
 	searchedCount := 0
-	for row := range source {
+	for row, err := range source {
 		headingCount := 0
 		for _, cell := range row.Cells {
 			if isHeading(cell) {
 				headingCount++
 			}
 		}
-		if headingCount > table.headingCount {
+		if err == nil && headingCount > table.headingCount {
 			table.Header, table.headingCount = row, headingCount
 		}
 		if searchedCount++; searchedCount == maxHeaderSearchRows {

@@ -17,8 +17,11 @@ func readWorkbook(content []byte, isHeading func(string) bool) (Table, error) {
 		UnzipSizeLimit:    maxUnzippedBytes,
 		UnzipXMLSizeLimit: maxUnzippedBytes,
 	})
-	if err != nil || len(workbook.GetSheetList()) == 0 {
-		return Table{}, newUnreadableError("it is not an XLSX workbook of at most %d bytes unzipped", maxUnzippedBytes)
+	if err != nil {
+		return Table{}, newUnreadableError("%v", err)
+	}
+	if len(workbook.GetSheetList()) == 0 {
+		return Table{}, newUnreadableError("it is a ZIP archive but no XLSX workbook")
 	}
 	var table Table
 	for _, sheet := range workbook.GetSheetList() {
