@@ -1,23 +1,30 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { DeviceController } from '../stand-ins/device-controller';
 import { Panel } from './panel/panel';
 import './workbench.css';
 
 /** The phone in its frame, and the panel beside it. */
 export function Workbench(): ReactElement {
-  // A new object for each load, because a reload replaces the controller.
-  const [phone, setPhone] = useState<{ window: Window }>();
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [controller, setController] = useState<DeviceController>();
 
   return (
     <main className="workbench">
       <iframe
+        ref={frameRef}
         className="phone-frame"
         title="Phone"
         src="/?systemBars"
-        onLoad={event =>
-          setPhone({ window: event.currentTarget.contentWindow! })
+        onLoad={() =>
+          setController(frameRef.current?.contentWindow?.deviceController)
         }
       />
-      {phone && <Panel phoneWindow={phone.window} />}
+      {controller && (
+        <Panel
+          controller={controller}
+          onRestart={() => frameRef.current?.contentWindow?.location.reload()}
+        />
+      )}
     </main>
   );
 }

@@ -1,13 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { describeInstallation } from '../../api/installation';
 import { demoLogins } from '../../demo/logins';
+import type { DeviceController } from '../../stand-ins/device-controller';
 import { getLoginSession } from './backend';
 
+interface LoginSectionProps {
+  controller: DeviceController;
+  onRestart: () => void;
+}
+
 export function LoginSection({
-  phoneWindow,
-}: {
-  phoneWindow: Window;
-}): ReactElement {
+  controller,
+  onRestart,
+}: LoginSectionProps): ReactElement {
   const [errorMessage, setErrorMessage] = useState('');
 
   async function switchUser(email: string): Promise<void> {
@@ -18,8 +23,8 @@ export function LoginSection({
       // As on a new installation, the app keeps nothing of the former user.
       localStorage.clear();
       Object.assign(localStorage, storageEntries);
-      phoneWindow.deviceController.setState({ token, cachedPhotos: {} });
-      phoneWindow.location.reload();
+      controller.setState({ token, cachedPhotos: {} });
+      onRestart();
       setErrorMessage('');
     } catch (error) {
       setErrorMessage(String(error));
@@ -35,9 +40,7 @@ export function LoginSection({
             {email}
           </button>
         ))}
-        <button onClick={() => phoneWindow.location.reload()}>
-          Restart the app
-        </button>
+        <button onClick={onRestart}>Restart the app</button>
       </div>
       {errorMessage && <p role="alert">{errorMessage}</p>}
     </section>

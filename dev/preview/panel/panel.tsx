@@ -1,4 +1,5 @@
 import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
+import type { DeviceController } from '../../stand-ins/device-controller';
 import { ActivitySection } from './activity-section';
 import { loadCurrentTrip, noCurrentTrip } from './backend';
 import { CardSection } from './card-section';
@@ -9,8 +10,12 @@ import { SettingsSection } from './settings-section';
 import { usePolledValue } from './use-polled-value';
 import { VehicleSection } from './vehicle-section';
 
-export function Panel({ phoneWindow }: { phoneWindow: Window }): ReactElement {
-  const controller = phoneWindow.deviceController;
+interface PanelProps {
+  controller: DeviceController;
+  onRestart: () => void;
+}
+
+export function Panel({ controller, onRestart }: PanelProps): ReactElement {
   const state = useSyncExternalStore(
     controller.subscribeToState,
     controller.getState,
@@ -22,7 +27,7 @@ export function Panel({ phoneWindow }: { phoneWindow: Window }): ReactElement {
 
   return (
     <aside className="panel">
-      <LoginSection phoneWindow={phoneWindow} />
+      <LoginSection controller={controller} onRestart={onRestart} />
       <MailSection />
       <CardSection controller={controller} passengers={trip.passengers} />
       <VehicleSection controller={controller} stops={trip.stops} />
