@@ -16,7 +16,7 @@ test('a restart without a network keeps the session', async ({
   await expect(page.getByRole('tab', { name: 'Passengers' })).toBeVisible();
 });
 
-test("the panel opens the demo driver's day, with the passengers' cards", async ({
+test("the panel opens the demo centre and offers its passengers' cards", async ({
   backend,
   page,
 }) => {
@@ -24,10 +24,10 @@ test("the panel opens the demo driver's day, with the passengers' cards", async 
   await page.setViewportSize({ width: 1200, height: 900 });
   await page.goto('/');
 
-  await page.getByRole('button', { name: demoLogins.driver }).click();
+  await page.getByRole('button', { name: demoLogins.coordinator }).click();
 
   await expect(
-    page.frameLocator('iframe').getByText('Northside return'),
+    page.frameLocator('iframe').getByRole('tab', { name: 'Routes' }),
   ).toBeVisible();
   await expect(
     page.getByRole('button', { name: 'Margaret Ellis' }),
