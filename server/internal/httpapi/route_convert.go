@@ -67,9 +67,10 @@ func toDomainSchedule(schedule *openapi.RouteSchedule) *domain.Schedule {
 	}
 }
 
-// idOrNew returns the client's id, or a random one.
+// idOrNew returns the client's id, or a random one. It replaces the nil UUID too: GORM omits a zero
+// primary key from an update's condition, which would then match every row of the organisation.
 func idOrNew(id *uuid.UUID) uuid.UUID {
-	if id == nil {
+	if id == nil || *id == uuid.Nil {
 		return uuid.New()
 	}
 	return *id

@@ -35,6 +35,24 @@ func TestRepeatedTripIDCreatesOneTrip(t *testing.T) {
 	assert.Equal(t, first, apitest.Decode[openapi.Trip](plan.Coordinator.Post("/trips", body)))
 }
 
+func TestNilTripIDIsReplaced(t *testing.T) {
+	t.Parallel()
+	plan := apitest.CreatePlan(t)
+	body := apitest.JSON{"id": uuid.Nil, "routeId": plan.Route.ID, "driverId": plan.Driver.User.ID, "date": apitest.Today, "plannedStart": "08:00"}
+
+	assert.NotEqual(t, uuid.Nil, apitest.Decode[openapi.Trip](plan.Coordinator.Post("/trips", body)).ID)
+}
+
+func TestImpossibleDatesAreRefusedInQueryAndBody(t *testing.T) {
+	t.Parallel()
+	plan := apitest.CreatePlan(t)
+
+	for _, date := range []string{"0000-01-01", "2027-02-30"} {
+		plan.Coordinator.Get("/trips?date="+date).RequireError(http.StatusBadRequest, openapi.ErrorCodeInvalidRequest)
+		plan.Coordinator.PlanAbsence(plan.Ana, date, apitest.Today, "both").RequireError(http.StatusBadRequest, openapi.ErrorCodeInvalidRequest)
+	}
+}
+
 func TestTripRefusesUserWhoIsNoDriver(t *testing.T) {
 	t.Parallel()
 	plan := apitest.CreatePlan(t)

@@ -4,6 +4,7 @@ import (
 	"errors"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -13,6 +14,16 @@ import (
 )
 
 const maxJSONBytes = 1 << 20
+
+// schemaOptions refuses the dates that the default check accepts and PostgreSQL does not, such as those of the year 0000.
+var schemaOptions = []openapi3.SchemaValidationOption{
+	openapi3.WithStringFormatValidator("date", openapi3.NewCallbackValidator(func(value string) error {
+		if date, err := time.Parse(time.DateOnly, value); err != nil || date.Year() < 1 {
+			return errors.New("expected a date from 0001-01-01 to 9999-12-31")
+		}
+		return nil
+	})),
+}
 
 // validateRequest checks parameters and JSON bodies against the OpenAPI file.
 // The validator buffers what it reads, so a multipart body is left to its handler.
@@ -33,9 +44,10 @@ func validateRequest(operations operationIndex) gin.HandlerFunc {
 			PathParams: pathParameters,
 			Route:      route,
 			Options: &openapi3filter.Options{
-				AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
-				ExcludeRequestBody:  isMultipart,
-				SkipSettingDefaults: true,
+				AuthenticationFunc:      openapi3filter.NoopAuthenticationFunc,
+				ExcludeRequestBody:      isMultipart,
+				SkipSettingDefaults:     true,
+				SchemaValidationOptions: schemaOptions,
 			},
 		})
 		if err != nil {
