@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAndroidBackButton } from './sheet.component';
 
@@ -16,11 +16,14 @@ export function FullScreenDialog({
   onClose,
   children,
 }: FullScreenDialogProps): ReactElement {
+  // The portal's host sets no keys, so a dialog would inherit the state of the one it replaces.
+  const key = useId();
   useEffect(() => Keyboard.dismiss(), []);
   useAndroidBackButton(onClose);
   return (
     <Portal>
       <View
+        key={key}
         role="dialog"
         aria-modal
         aria-label={label}

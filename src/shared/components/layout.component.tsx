@@ -8,8 +8,8 @@ interface StackProps extends ViewProps {
   isFlexible?: boolean;
 }
 
-const getGap = (gap: NonNullable<StackProps['gap']>): number =>
-  gap === 'none' ? 0 : spacing[gap];
+const getGap = (gap: NonNullable<StackProps['gap']>): number | undefined =>
+  gap === 'none' ? undefined : spacing[gap];
 
 export function Column({
   gap = 'md',

@@ -9,6 +9,7 @@ import {
   type ReactElement,
   type ReactNode,
   useEffect,
+  useId,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -52,6 +53,8 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The portal's host sets no keys, so a sheet would inherit the state of the one it replaces.
+  const key = useId();
 
   useEffect(() => Keyboard.dismiss(), []);
   useAndroidBackButton(onClose);
@@ -59,6 +62,7 @@ export function Sheet({
   return (
     <Portal>
       <View
+        key={key}
         role="dialog"
         aria-modal
         aria-label={title}
