@@ -56,7 +56,10 @@ function buildPickupStep(ride: FamilyRide, t: TFunction): TimelineStep {
   return {
     progress: ride.tripState === 'InProgress' ? 'current' : 'planned',
     title: t(`family.step.pickup.${ride.type}`),
-    caption: getStateLabel(ride, t),
+    caption:
+      ride.tripState === 'InProgress'
+        ? describeProgress(ride, t)
+        : getStateLabel(ride, t),
     at: ride.eta ?? ride.plannedPickupAt,
   };
 }
@@ -101,7 +104,7 @@ function buildDropoffStep(ride: FamilyRide, t: TFunction): TimelineStep {
     ? {
         progress: 'current',
         title,
-        caption: t('family.step.onWay'),
+        caption: describeProgress(ride, t),
         at: ride.eta ?? ride.plannedDropoffAt,
       }
     : {
@@ -110,6 +113,15 @@ function buildDropoffStep(ride: FamilyRide, t: TFunction): TimelineStep {
         caption: t('family.step.beingArranged'),
         at: undefined,
       };
+}
+
+/** Says so when the time beside the step is the planned one and not an estimate. */
+function describeProgress(ride: FamilyRide, t: TFunction): string {
+  const progress =
+    ride.status === 'PickedUp'
+      ? t('family.step.onWay')
+      : getStateLabel(ride, t);
+  return ride.eta ? progress : t('family.step.withPlannedTime', { progress });
 }
 
 function describeMethod(

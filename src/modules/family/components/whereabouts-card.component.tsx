@@ -10,7 +10,7 @@ import {
   Column,
   Row,
 } from '../../../shared/components';
-import { useFormatter } from '../../../shared/hooks';
+import { useFormatter, useToday } from '../../../shared/hooks';
 import { radii, tones, useColors } from '../../../shared/theme';
 import { getLastEventAt, getRideState } from '../domain/ride-state';
 import {
@@ -19,6 +19,7 @@ import {
   getStateLabel,
   rideAppearances,
 } from '../ride-text';
+import { useFormatDay } from '../use-format-day.hook';
 import { RideEstimate } from './ride-estimate.component';
 
 interface WhereaboutsCardProps {
@@ -72,17 +73,18 @@ export function WhereaboutsCard({
 function RideChip({ ride }: { ride: FamilyRide }): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
+  const formatDay = useFormatDay();
+  const today = useToday();
   const state = getStateLabel(ride, t);
   const eventAt = getLastEventAt(ride);
+  const label = eventAt
+    ? t('family.stateAt', { state, time: formatTime(eventAt) })
+    : state;
   return (
     <Row>
       <Chip
         {...rideAppearances[getRideState(ride)]}
-        label={
-          eventAt
-            ? t('family.stateAt', { state, time: formatTime(eventAt) })
-            : state
-        }
+        label={ride.date < today ? `${label} · ${formatDay(ride.date)}` : label}
       />
     </Row>
   );
