@@ -2,7 +2,13 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { PrerequisiteError } from './prerequisite-error';
 
-const executableNames = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it opens a page in about half the time.
+const executableNames = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function findChromium(): string {
   const directories = process.env.PATH?.split(delimiter) ?? [];
