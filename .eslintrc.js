@@ -55,6 +55,9 @@ module.exports = {
   ignorePatterns: ['*.generated.ts', 'android', 'ios', 'test-results'],
   rules: { 'no-void': ['error', { allowAsStatement: true }] },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
+    // A Playwright fixture's `use` parameter is not React's hook.
+    { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
     {
       files: ['*.ts', '*.tsx'],
       excludedFiles: testFiles,

@@ -16,7 +16,7 @@ test('a restart without a network keeps the session', async ({
   await expect(page.getByRole('tab', { name: 'Passengers' })).toBeVisible();
 });
 
-test("the panel opens the demo centre and offers its passengers' cards", async ({
+test("the panel offers the cards of the demo driver's next trip", async ({
   backend,
   page,
 }) => {
@@ -24,11 +24,8 @@ test("the panel opens the demo centre and offers its passengers' cards", async (
   await page.setViewportSize({ width: 1200, height: 900 });
   await page.goto('/');
 
-  await page.getByRole('button', { name: demoLogins.coordinator }).click();
+  await page.getByRole('button', { name: demoLogins.driver }).click();
 
-  await expect(
-    page.frameLocator('iframe').getByRole('tab', { name: 'Routes' }),
-  ).toBeVisible();
   await expect(
     page.getByRole('button', { name: 'Margaret Ellis' }),
   ).toBeVisible();

@@ -4,8 +4,7 @@ import { FakeServer } from '../fake-server/fake-server';
 export { expect } from '@playwright/test';
 
 const fakeServerTest = goServerTest.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
-  backend: ({}, use) => use(new FakeServer().backend),
+  backend: ({}, provide) => provide(new FakeServer().backend),
 });
 
 /** Declares the same tests twice: for the fake server and for the Go server. */

@@ -52,20 +52,19 @@ export const test = base.extend<HarnessOptions & Fixtures>({
 
   // The server limits sign-ins for each client address, so each test is a
   // client of its own behind the preview's proxy, from the documentation range.
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
-  extraHTTPHeaders: ({}, use) =>
-    use({
+  extraHTTPHeaders: ({}, provide) =>
+    provide({
       'X-Forwarded-For': `2001:db8:${randomInt(9999)}:${randomInt(9999)}::1`,
     }),
 
-  backend: ({ baseURL, extraHTTPHeaders }, use) =>
-    use(createPreviewBackend(baseURL!, extraHTTPHeaders)),
+  backend: ({ baseURL, extraHTTPHeaders }, provide) =>
+    provide(createPreviewBackend(baseURL!, extraHTTPHeaders)),
 
   createOrganisation: (
     { backend, timezoneId, hasLongNames, hasPortraits },
-    use,
+    provide,
   ) =>
-    use(options =>
+    provide(options =>
       createOrganisation(backend, {
         timezone: timezoneId!,
         names: hasLongNames ? longNames : shortNames,
@@ -74,24 +73,24 @@ export const test = base.extend<HarnessOptions & Fixtures>({
       }),
     ),
 
-  organisation: async ({ createOrganisation: create }, use) =>
-    use(await create()),
+  organisation: async ({ createOrganisation: create }, provide) =>
+    provide(await create()),
 
-  createPhone: async ({ baseURL, fontScale, language }, use) => {
+  createPhone: async ({ baseURL, fontScale, language }, provide) => {
     const pageErrors: Error[] = [];
     const appUrl = `${baseURL}/?systemBars&fontScale=${fontScale}`;
-    await use(page => {
+    await provide(page => {
       page.on('pageerror', error => pageErrors.push(error));
       return new Phone(page, appUrl, { languageCodes: [language] });
     });
     expect(pageErrors.map(error => error.stack ?? error.message)).toEqual([]);
   },
 
-  phone: ({ page, createPhone }, use) => use(createPhone(page)),
+  phone: ({ page, createPhone }, provide) => provide(createPhone(page)),
 
-  openOtherPhone: async ({ browser, createPhone }, use) => {
+  openOtherPhone: async ({ browser, createPhone }, provide) => {
     const pages: Page[] = [];
-    await use(async (account, setup) => {
+    await provide(async (account, setup) => {
       const page = await browser.newPage();
       pages.push(page);
       const phone = createPhone(page);
@@ -101,10 +100,10 @@ export const test = base.extend<HarnessOptions & Fixtures>({
     await Promise.all(pages.map(page => page.close()));
   },
 
-  captureScreen: ({ page }, use, testInfo) =>
-    use(name => captureScreen(page, testInfo, name)),
+  captureScreen: ({ page }, provide, testInfo) =>
+    provide(name => captureScreen(page, testInfo, name)),
 
-  t: ({ language }, use) => use(createI18n(language).t),
+  t: ({ language }, provide) => provide(createI18n(language).t),
 });
 
 export { expect };
