@@ -87,7 +87,13 @@ export function createCamera(controller: DeviceController): Camera {
     PhotoCamera,
     cropSquare: async photo =>
       controller.getState().cancelsCrop ? null : photo,
-    pickSquareFromLibrary: async () => controller.getState().libraryPhoto,
+    pickSquareFromLibrary: async () => {
+      const { canOpenLibrary, libraryPhoto } = controller.getState();
+      if (!canOpenLibrary) {
+        throw new Error('The library picker failed: canOpenLibrary is false');
+      }
+      return libraryPhoto;
+    },
   };
 }
 

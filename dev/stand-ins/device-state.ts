@@ -39,6 +39,8 @@ export interface DeviceState {
   cameraPhoto: LocalFile | null;
   /** What the library picker returns. Null means that the user cancels. */
   libraryPhoto: LocalFile | null;
+  /** False makes the library picker reject, as it does when access is denied. */
+  canOpenLibrary: boolean;
   cancelsCrop: boolean;
   /** What the document picker returns. Null means that the user cancels. */
   spreadsheet: LocalFile | null;
@@ -88,6 +90,7 @@ export const defaultDeviceState: DeviceState = {
   position: { lat: 42.3865, lng: -71.1385 },
   cameraPhoto: blankPhoto,
   libraryPhoto: blankPhoto,
+  canOpenLibrary: true,
   cancelsCrop: false,
   spreadsheet: null,
   canOpenUrls: true,

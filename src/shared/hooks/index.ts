@@ -6,6 +6,7 @@ export * from './use-formatter.hook';
 export * from './use-invalidate-plan.hook';
 export * from './use-is-online.hook';
 export * from './use-language.hook';
+export * from './use-nfc-availability.hook';
 export * from './use-now.hook';
 export * from './use-permission.hook';
 export * from './use-refresh-control.hook';

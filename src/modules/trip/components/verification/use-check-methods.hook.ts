@@ -1,9 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import type { NfcAvailability } from '../../../../platform/nfc';
-import { usePlatform } from '../../../../platform/platform.context';
-import { usePermission } from '../../../../shared/hooks';
+import { useNfcAvailability, usePermission } from '../../../../shared/hooks';
 import { useAppSelector } from '../../../../store/hooks';
 import type { CheckMethod } from '../../domain/verification';
 import { cardMethodSelected } from '../../store/trip-cache.slice';
@@ -20,16 +18,11 @@ export interface CheckMethods {
 /** The methods that this phone can run, and the selected one. It asks for the camera when first needed. */
 export function useCheckMethods(): CheckMethods {
   const dispatch = useDispatch();
-  const { nfc } = usePlatform();
   const { status: cameraStatus, requestPermission } = usePermission('camera');
   const lastCardMethod = useAppSelector(state => state.tripCache.cardMethod);
   const [selectedMethod, setSelectedMethod] =
     useState<CheckMethod>(lastCardMethod);
-  // As a query, it is read again when the driver returns from the system settings.
-  const { data: nfcAvailability } = useQuery({
-    queryKey: ['nfcAvailability'],
-    queryFn: () => nfc.getAvailability(),
-  });
+  const nfcAvailability = useNfcAvailability();
 
   const isCameraDenied = cameraStatus === 'denied';
   const method = [selectedMethod, 'qr' as const, 'nfc' as const].find(
