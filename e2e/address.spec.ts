@@ -1,6 +1,6 @@
 import { createLocalFile } from '../dev/api/local-file';
 import { centre } from '../dev/api/sample-data';
-import { test } from './support/route-test';
+import { createNorthRoadRoute, test } from './support/route-test';
 import { expect } from './support/test';
 
 const SEARCH_LABEL = 'Address or coordinates';
@@ -128,6 +128,21 @@ test('an unknown address is placed with a pin near the centre', async ({
     lat: expect.closeTo(centre.lat, 3),
     lng: expect.closeTo(centre.lng, 3),
   });
+});
+
+test('another address does not keep the pin of the first', async ({
+  editor,
+  organisation,
+  page,
+}) => {
+  await editor.openRoute(await createNorthRoadRoute(organisation, [2]));
+  await editor.getStopRows().click();
+  await editor.pressButton('Address and pin');
+  await page.getByLabel(SEARCH_LABEL).fill('9 Orchard Way');
+  await editor.pressButton('Place it on the map yourself');
+  await editor.pressButton('Use this place');
+
+  await expect(page.getByRole('alert')).toContainText('Choose the place first');
 });
 
 test('a stop can be the current position', async ({ editor, page, phone }) => {

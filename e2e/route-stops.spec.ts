@@ -57,6 +57,22 @@ test('asks for a pin for each home without coordinates', async ({
   await editor.expectStops(['48 Alder Street', '12 Birch Lane']);
 });
 
+test('names the passengers whose homes were not placed', async ({
+  editor,
+  organisation,
+  page,
+}) => {
+  const passenger = await organisation.createPassenger({
+    homeCoordinates: undefined,
+  });
+  await editor.startRoute('Hillside');
+  await editor.addHomes([passenger]);
+  await expect(page.getByText('Home of Margaret Ellis')).toBeVisible();
+  await editor.pressButton('Close');
+
+  await expect(page.getByText(/Not added.*Margaret Ellis/)).toBeVisible();
+});
+
 test('moves a passenger to another stop', async ({
   editor,
   organisation,
@@ -158,7 +174,7 @@ test('warns of a ride over the limit', async ({
   await editor.openRoute(await createNorthRoadRoute(organisation, [31]));
 
   await expect(page.getByText('Longest ride 1 h 2 min')).toBeVisible();
-  await expect(page.getByText(/Your limit is 1 h/)).toBeVisible();
+  await expect(page.getByText(/Your limit is 60 min/)).toBeVisible();
 });
 
 test('refuses a 101st stop', async ({ editor, organisation, page }) => {

@@ -26,6 +26,11 @@ export function PlaceField({
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const lacksCoordinates = !!value?.address && !value.coordinates;
+  const hasValue = !!value?.address || !!value?.coordinates;
+  const clearValue = (): void => {
+    setIsOpen(false);
+    onClear?.();
+  };
   return (
     <>
       <PickerField
@@ -42,8 +47,11 @@ export function PlaceField({
           title={label}
           initialValue={value}
           nearby={nearby}
-          onConfirm={onChange}
-          onClear={value?.address || value?.coordinates ? onClear : undefined}
+          onConfirm={place => {
+            setIsOpen(false);
+            onChange(place);
+          }}
+          onClear={onClear && hasValue ? clearValue : undefined}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -22,7 +22,7 @@ import { SearchResults } from './search-results.component';
 interface PlacePickerProps extends PlacePickerOptions {
   title: string;
   onClear?: () => void;
-  /** Also called before `onConfirm` and `onClear`. */
+  /** Called when the user leaves without a choice. */
   onClose: () => void;
 }
 
@@ -48,10 +48,7 @@ function PickerContent({
   const picker = usePlacePickerViewModel({
     initialValue,
     nearby,
-    onConfirm: place => {
-      onClose();
-      onConfirm(place);
-    },
+    onConfirm,
   });
   const isSearching = picker.query.trim() !== '';
   return (
@@ -64,10 +61,7 @@ function PickerContent({
             <IconButton
               icon="trash-outline"
               label={t('address.picker.clear')}
-              onPress={() => {
-                onClose();
-                onClear();
-              }}
+              onPress={onClear}
             />
           )}
           <IconButton

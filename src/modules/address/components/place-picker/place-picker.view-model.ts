@@ -101,6 +101,8 @@ export function usePlacePickerViewModel({
     selectCoordinates,
     keepQueryAsAddress: () => {
       setAddress(query.trim());
+      // An earlier pin belongs to the earlier address.
+      setPin(undefined);
       showMap();
     },
     locateDevice: locating.mutate,

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { AddressImportReport } from '../../../../core/api.generated';
 import type { ScreenProps } from '../../../../navigation/route-params';
 import {
   AppText,
   Banner,
   Button,
-  Card,
+  Column,
   EmptyState,
   ErrorBanner,
   ProgressBar,
@@ -13,7 +14,6 @@ import {
   ScrollBody,
   StatRow,
 } from '../../../../shared/components';
-import type { AddressImportReport } from '../../../../core/api.generated';
 import { useAddressImportViewModel } from './address-import.view-model';
 
 export function AddressImportScreen({
@@ -30,6 +30,15 @@ export function AddressImportScreen({
       title={t('address.import.title')}
       footer={
         <>
+          {isImporting && (
+            <Column gap="sm">
+              <AppText variant="heading">{fileName}</AppText>
+              <ProgressBar fraction={uploadedFraction} label={progressLabel} />
+              <AppText color="textSecondary" aria-live="polite">
+                {progressLabel}
+              </AppText>
+            </Column>
+          )}
           <ErrorBanner error={viewModel.error} />
           {report && (
             <Button label={t('common.done')} onPress={navigation.goBack} />
@@ -61,18 +70,7 @@ export function AddressImportScreen({
             }}
           />
         )}
-        {isImporting && (
-          <Card>
-            <AppText variant="heading">{fileName}</AppText>
-            <ProgressBar fraction={uploadedFraction} label={progressLabel} />
-            <AppText color="textSecondary" aria-live="polite">
-              {progressLabel}
-            </AppText>
-          </Card>
-        )}
-        {!isImporting && !report && (
-          <Banner message={t('address.import.format')} />
-        )}
+        {!report && <Banner message={t('address.import.format')} />}
       </ScrollBody>
     </Screen>
   );

@@ -85,7 +85,7 @@ export function PlanSummary({ state, plan }: PlanSummaryProps): ReactElement {
           tone="warning"
           title={t('route.plan.overLimitTitle')}
           message={t('route.plan.overLimitMessage', {
-            limit: formatDuration(maxRideMinutes),
+            maxRideMinutes,
           })}
         />
       )}

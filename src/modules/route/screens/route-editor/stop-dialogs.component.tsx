@@ -63,6 +63,7 @@ export function StopDialogs({
         <PlacePicker
           {...pickerProps}
           key={passenger.id}
+          onClose={() => editor.abandonHomes([passenger, ...remaining])}
           title={t('route.stop.homeOf', { name: passenger.name })}
           initialValue={{
             address: passenger.homeAddress,
@@ -91,7 +92,10 @@ export function StopDialogs({
           {...pickerProps}
           title={stop.label}
           initialValue={{ address: stop.address, coordinates: stop }}
-          onConfirm={place => editor.setPlace(stop.id, place)}
+          onConfirm={place => {
+            closeDialog();
+            editor.setPlace(stop.id, place);
+          }}
         />
       );
     case 'stopPassengers':

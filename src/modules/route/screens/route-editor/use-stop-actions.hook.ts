@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Passenger, Place } from '../../../../core/api.generated';
-import { useConfirm, useToast } from '../../../../shared/hooks';
+import { useConfirm, useFormatter, useToast } from '../../../../shared/hooks';
 import { usePassengers } from '../../../passenger';
 import {
   addHomes,
@@ -19,6 +19,8 @@ export interface StopActions {
   addPlace: (place: Place) => void;
   /** Changes nothing if the route would pass the stop limit. */
   addPassengerHomes: (passengers: Passenger[]) => void;
+  /** Closes the picker for `passengers`' homes, and says that they were left out. */
+  abandonHomes: (passengers: Passenger[]) => void;
   setPlace: (stopId: string, place: Place) => void;
   setPassengers: (stopId: string, passengerIds: string[]) => void;
   reorderStop: (fromIndex: number, toIndex: number) => void;
@@ -32,6 +34,7 @@ export function useStopActions(
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { showFailure } = useToast();
+  const { formatList } = useFormatter();
   const hasPassengers = !!usePassengers().data?.length;
   const setStops = (stops: DraftStop[]): void =>
     updateDraft({ homeStops: stops });
@@ -53,9 +56,9 @@ export function useStopActions(
     addPlace: place => {
       const stop = createStop(place);
       setStops([...homeStops, stop]);
-      if (hasPassengers) {
-        openDialog({ kind: 'stopPassengers', stopId: stop.id });
-      }
+      openDialog(
+        hasPassengers ? { kind: 'stopPassengers', stopId: stop.id } : undefined,
+      );
     },
     addPassengerHomes: passengers => {
       const { stops, unlocated } = addHomes(homeStops, passengers);
@@ -65,6 +68,11 @@ export function useStopActions(
       setStops(stops);
       const [passenger, ...remaining] = unlocated;
       openDialog(passenger && { kind: 'unlocatedHome', passenger, remaining });
+    },
+    abandonHomes: passengers => {
+      openDialog(undefined);
+      const names = formatList(passengers.map(({ name }) => name));
+      showFailure(t('route.stop.notAdded', { names }));
     },
     setPlace: (stopId, place) =>
       setStops(
