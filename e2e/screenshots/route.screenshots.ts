@@ -46,8 +46,8 @@ test('new route', async ({ captureScreen, organisation, page, phone, t }) => {
   await phone.openApp(organisation.coordinator);
   await page.getByRole('tab', { name: t('common.tabs.routes') }).click();
   await pressButton(page, t('route.new'));
-  await page.getByLabel(t('route.details.name')).fill('Hillside');
   await captureScreen('details');
+  await page.getByLabel(t('route.details.name')).fill('Hillside');
 
   await pressButton(page, t('common.continue'));
   await captureScreen('editor-empty');

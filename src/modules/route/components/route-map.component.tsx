@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../../platform/platform.context';
 import { Marker } from '../../../shared/components';
 import { listStops, type RouteDraft } from '../domain/route-draft';
 
-const WINDOW_HEIGHT_FRACTION = 0.25;
+const MARKER_SIZE = 28;
 
 export function RouteMap({ draft }: { draft: RouteDraft }): ReactElement {
   const { Map } = usePlatform();
-  const { height } = useWindowDimensions();
   const stops = listStops(draft);
   const path = stops.map(({ lat, lng }) => ({ lat, lng }));
   const markers = stops.map((stop, index) => ({
@@ -16,18 +15,15 @@ export function RouteMap({ draft }: { draft: RouteDraft }): ReactElement {
     coordinates: { lat: stop.lat, lng: stop.lng },
     icon:
       stop === draft.centre ? (
-        <Marker content="business" color="text" />
+        <Marker content="business" color="text" size={MARKER_SIZE} />
       ) : (
-        <Marker content={index + 1} />
+        <Marker content={index + 1} size={MARKER_SIZE} />
       ),
     accessibilityLabel: stop.label,
   }));
   return (
     // The list of stops says the same to a screen reader.
-    <View
-      aria-hidden
-      style={[styles.map, { height: height * WINDOW_HEIGHT_FRACTION }]}
-    >
+    <View aria-hidden style={styles.map}>
       <Map
         markers={markers}
         path={path}
@@ -38,4 +34,4 @@ export function RouteMap({ draft }: { draft: RouteDraft }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ map: { overflow: 'hidden' } });
+const styles = StyleSheet.create({ map: { height: 200, overflow: 'hidden' } });

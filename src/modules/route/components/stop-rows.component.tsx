@@ -25,7 +25,7 @@ interface HomeStopRowProps {
 }
 
 /** The narrowest window, at the default text size, with room for avatars beside the address. */
-const MIN_WIDTH_FOR_AVATARS = 300;
+const MIN_WIDTH_FOR_AVATARS = 340;
 
 export function HomeStopRow({
   stop,
