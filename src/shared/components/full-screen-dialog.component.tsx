@@ -1,16 +1,21 @@
 import { Portal } from '@gorhom/portal';
 import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { useAndroidBackButton } from './sheet.component';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 interface FullScreenDialogProps {
   label: string;
   onClose: () => void;
-  /** A `Screen`. As in a `Sheet`, keep text-input state in a component inside it. */
+  /** Rendered at the root of the app. Keep text-input state in a component inside it. */
   children: ReactNode;
 }
 
-/** Open while mounted. For content that a sheet cannot hold: a movable map or a virtualised list. */
+/** Open while mounted. It holds a `Sheet`, or a `Screen` for a movable map or a virtualised list. */
 export function FullScreenDialog({
   label,
   onClose,
@@ -33,4 +38,20 @@ export function FullScreenDialog({
       </View>
     </Portal>
   );
+}
+
+function useAndroidBackButton(onPress: () => void): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onPress();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onPress]);
 }

@@ -3,25 +3,12 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  useEffect,
-  useId,
-} from 'react';
+import { createContext, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createUseStyles, radii, spacing } from '../theme';
 import { AppText } from './app-text.component';
+import { FullScreenDialog } from './full-screen-dialog.component';
 import { IconButton } from './icon-button.component';
 import { Column, Row } from './layout.component';
 
@@ -53,61 +40,48 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // The portal's host sets no keys, so a sheet would inherit the state of the one it replaces.
-  const key = useId();
-
-  useEffect(() => Keyboard.dismiss(), []);
-  useAndroidBackButton(onClose);
 
   return (
-    <Portal>
-      <View
-        key={key}
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        style={StyleSheet.absoluteFill}
+    <FullScreenDialog label={title} onClose={onClose}>
+      <BottomSheet
+        accessible={false}
+        enablePanDownToClose
+        animationConfigs={OPEN_ANIMATION}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + spacing.sm}
+        backdropComponent={Backdrop}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        onClose={onClose}
       >
-        <BottomSheet
-          accessible={false}
-          enablePanDownToClose
-          animationConfigs={OPEN_ANIMATION}
-          keyboardBlurBehavior="restore"
-          topInset={insets.top + spacing.sm}
-          backdropComponent={Backdrop}
-          backgroundStyle={styles.background}
-          handleIndicatorStyle={styles.handle}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <Column
-              style={[
-                styles.content,
-                { paddingBottom: insets.bottom + spacing.lg },
-              ]}
-            >
-              <Row>
-                {leading}
-                <Column gap="none" isFlexible>
-                  <AppText role="heading" variant="title">
-                    {title}
-                  </AppText>
-                  {!!subtitle && (
-                    <AppText color="textSecondary">{subtitle}</AppText>
-                  )}
-                </Column>
-                <IconButton
-                  icon="close"
-                  label={t('common.close')}
-                  onPress={onClose}
-                />
-              </Row>
-              <IsInsideSheetContext value>{children}</IsInsideSheetContext>
-            </Column>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </View>
-    </Portal>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Column
+            style={[
+              styles.content,
+              { paddingBottom: insets.bottom + spacing.lg },
+            ]}
+          >
+            <Row>
+              {leading}
+              <Column gap="none" isFlexible>
+                <AppText role="heading" variant="title">
+                  {title}
+                </AppText>
+                {!!subtitle && (
+                  <AppText color="textSecondary">{subtitle}</AppText>
+                )}
+              </Column>
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </Row>
+            <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+          </Column>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </FullScreenDialog>
   );
 }
 
@@ -120,22 +94,6 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       disappearsOnIndex={-1}
     />
   );
-}
-
-export function useAndroidBackButton(onPress: () => void): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onPress();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onPress]);
 }
 
 const useStyles = createUseStyles(colors => ({
