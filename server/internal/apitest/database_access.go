@@ -9,7 +9,7 @@ import (
 
 // OpenDatabase connects to the server's database, for state that the API cannot set or show.
 func (s *Server) OpenDatabase() *gorm.DB {
-	db, err := database.Open(s.Options.Config.DatabaseURL, s.Options.Log)
+	db, err := database.Open(s.Options.Config.DatabaseURL, 1)
 	require.NoError(s.T, err)
 	pool, err := db.DB()
 	require.NoError(s.T, err)

@@ -4,6 +4,7 @@ package apitest
 
 import (
 	"log/slog"
+	"net/http"
 	"net/http/httptest"
 	"testing"
 	"time"
@@ -12,17 +13,23 @@ import (
 
 	"daylift/server/internal/application"
 	"daylift/server/internal/config"
+	"daylift/server/internal/logging"
 	"daylift/server/internal/service"
 )
 
 // StartTime is the initial time of every test clock: Monday 07:30 in New York.
 var StartTime = time.Date(2027, time.January, 11, 12, 30, 0, 0, time.UTC)
 
+// PoolSize keeps parallel tests, some with two instances, within PostgreSQL's default of 100 connections.
+const PoolSize = 4
+
 // Server is one application instance with a database, a clock and a mailbox of its own.
 type Server struct {
 	T       testing.TB
 	URL     string
 	Options application.Options
+	// Handler serves URL.
+	Handler http.Handler
 	// Service runs the background jobs, which tests call directly.
 	Service *service.Service
 	Clock   *Clock
@@ -35,12 +42,13 @@ func StartServer(t testing.TB, configure ...func(*application.Options)) *Server 
 	server := &Server{T: t, Clock: &Clock{now: StartTime}, Mailbox: &Mailbox{}}
 	server.Options = application.Options{
 		Config: config.Config{
-			DatabaseURL:    CreateDatabase(t),
-			JWTSecret:      "a test secret of at least 32 bytes",
-			PhotoDirectory: t.TempDir(),
-			SignUpEnabled:  true,
+			DatabaseURL:      CreateDatabase(t),
+			DatabasePoolSize: PoolSize,
+			JWTSecret:        "a test secret of at least 32 bytes",
+			PhotoDirectory:   t.TempDir(),
+			SignUpEnabled:    true,
 		},
-		Log:    slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Log:    logging.NewLogger(t.Output(), slog.LevelWarn),
 		Clock:  server.Clock.Now,
 		Mailer: server.Mailbox,
 	}
@@ -60,6 +68,6 @@ func (s Server) StartInstance() *Server {
 		listener.Close()
 		require.NoError(s.T, app.Close())
 	})
-	s.URL, s.Service = listener.URL, app.Service
+	s.URL, s.Handler, s.Service = listener.URL, app.Handler, app.Service
 	return &s
 }

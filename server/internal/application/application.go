@@ -39,7 +39,7 @@ func New(ctx context.Context, options Options) (*Application, error) {
 	if err != nil {
 		return nil, err
 	}
-	db, err := database.Open(options.Config.DatabaseURL, options.Log)
+	db, err := database.Open(options.Config.DatabaseURL, options.Config.DatabasePoolSize)
 	if err != nil {
 		return nil, err
 	}

@@ -14,11 +14,12 @@ import (
 const minSecretLength = 32
 
 // variableByParsedField covers the fields that are not text, because env's parse errors name only the field.
-var variableByParsedField = map[string]string{"Port": "SMTP_PORT", "SignUpEnabled": "SIGN_UP_ENABLED"}
+var variableByParsedField = map[string]string{"DatabasePoolSize": "DATABASE_POOL_SIZE", "Port": "SMTP_PORT", "SignUpEnabled": "SIGN_UP_ENABLED"}
 
 // Config is the validated environment.
 type Config struct {
 	DatabaseURL        string   `env:"DATABASE_URL,notEmpty"`
+	DatabasePoolSize   int      `env:"DATABASE_POOL_SIZE" envDefault:"20"`
 	HTTPAddress        string   `env:"HTTP_ADDRESS,notEmpty"`
 	JWTSecret          string   `env:"JWT_SECRET,notEmpty"`
 	SMTP               SMTP     `envPrefix:"SMTP_"`
@@ -46,6 +47,9 @@ func Load(environment map[string]string) (Config, error) {
 	}
 	if err != nil {
 		return Config{}, err
+	}
+	if config.DatabasePoolSize < 1 {
+		return Config{}, errors.New("DATABASE_POOL_SIZE must be at least 1")
 	}
 	if config.SMTP.Port == 0 {
 		return Config{}, errors.New("SMTP_PORT must be from 1 to 65535")

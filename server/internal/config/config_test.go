@@ -43,7 +43,7 @@ func TestMissingVariableIsNamed(t *testing.T) {
 }
 
 func TestInvalidVariableIsNamed(t *testing.T) {
-	for _, variable := range []string{"JWT_SECRET=short", "HTTP_ADDRESS=8080", "SMTP_PORT=smtp", "SMTP_PORT=0", "SMTP_FROM=daylift", "SMTP_TLS=yes", "SIGN_UP_ENABLED=maybe"} {
+	for _, variable := range []string{"DATABASE_POOL_SIZE=many", "DATABASE_POOL_SIZE=0", "JWT_SECRET=short", "HTTP_ADDRESS=8080", "SMTP_PORT=smtp", "SMTP_PORT=0", "SMTP_FROM=daylift", "SMTP_TLS=yes", "SIGN_UP_ENABLED=maybe"} {
 		name, value, _ := strings.Cut(variable, "=")
 		environment := buildEnvironment()
 		environment[name] = value

@@ -3,7 +3,6 @@ package httpapi
 import (
 	"cmp"
 	"context"
-	"strings"
 	"unicode/utf8"
 
 	"github.com/google/uuid"
@@ -54,12 +53,9 @@ func (u upload) parseUUID(field string) (uuid.UUID, error) {
 	return id, nil
 }
 
-// parseText returns field unless it exceeds maxLength characters or PostgreSQL cannot store it.
+// parseText returns field unless it exceeds maxLength characters.
 func (u upload) parseText(field string, maxLength int) (string, error) {
 	text := u.Fields[field]
-	if !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
-		return "", domain.Errorf(domain.CodeInvalidRequest, "%s is not UTF-8 text without NUL", field).WithField(field)
-	}
 	if utf8.RuneCountInString(text) > maxLength {
 		return "", domain.Errorf(domain.CodeLimitExceeded, "%s exceeds %d characters", field, maxLength).WithField(field).WithLimit(maxLength)
 	}

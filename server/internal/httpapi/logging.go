@@ -29,7 +29,7 @@ func logRequests(log *slog.Logger) gin.HandlerFunc {
 		}
 		if err := c.Errors.Last(); err != nil {
 			level = slog.LevelError
-			attributes = append(attributes, slog.String("error", err.Error()))
+			attributes = append(attributes, slog.Any("error", err.Err))
 		}
 		log.LogAttrs(c.Request.Context(), level, "request", attributes...)
 	}

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"strings"
+	"sync"
 
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
@@ -12,11 +13,14 @@ import (
 // operationIndex maps a method and a Gin route pattern to its OpenAPI operation.
 type operationIndex map[string]*routers.Route
 
-func loadOperations() (operationIndex, error) {
+// loadOperations parses the OpenAPI file once for all routers, which only read the result.
+var loadOperations = sync.OnceValues(func() (operationIndex, error) {
 	spec, err := openapi.GetSpec()
 	if err != nil {
 		return nil, err
 	}
+	// authorize checks the token. The validator's own security check would read any body into memory, without a limit.
+	spec.Security = nil
 	toGinPattern := strings.NewReplacer("{", ":", "}", "")
 	index := operationIndex{}
 	for path, item := range spec.Paths.Map() {
@@ -27,7 +31,7 @@ func loadOperations() (operationIndex, error) {
 		}
 	}
 	return index, nil
-}
+})
 
 func (index operationIndex) getRoute(c *gin.Context) *routers.Route {
 	return index[c.Request.Method+" "+c.FullPath()]

@@ -29,8 +29,6 @@ type Dependencies struct {
 
 // handlers implements the generated server interface.
 type handlers struct {
-	openapi.StrictServerInterface
-
 	service *service.Service
 	hub     *push.Hub
 }

@@ -43,15 +43,21 @@ func readUpload(form *multipart.Reader, fileField string, maxFileBytes int) (upl
 		case part.FormName() == fileField:
 			result.File, err = readPart(part, maxFileBytes)
 		default:
-			var text []byte
-			text, err = readPart(part, maxUploadTextBytes)
-			result.Fields[part.FormName()] = string(text)
+			result.Fields[part.FormName()], err = readTextPart(part)
 		}
 		if err != nil {
 			return upload{}, err
 		}
 	}
 	return upload{}, domain.Errorf(domain.CodeLimitExceeded, "the multipart form exceeds %d parts", maxUploadParts).WithLimit(maxUploadParts)
+}
+
+func readTextPart(part *multipart.Part) (string, error) {
+	content, err := readPart(part, maxUploadTextBytes)
+	if err != nil {
+		return "", err
+	}
+	return string(content), checkStorableText(part.FormName(), string(content))
 }
 
 func readPart(part *multipart.Part, maxBytes int) ([]byte, error) {

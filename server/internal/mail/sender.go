@@ -4,6 +4,8 @@ package mail
 import (
 	"context"
 	"embed"
+	"errors"
+	"fmt"
 	htmltemplate "html/template"
 	texttemplate "text/template"
 
@@ -49,14 +51,14 @@ func NewSender(settings config.SMTP) (*Sender, error) {
 	return &Sender{client: client, from: settings.From}, nil
 }
 
-// SendMail returns once the SMTP server has accepted mail.
+// SendMail returns once the SMTP server has accepted mail. Its error holds nothing from mail, so it can be logged.
 func (s *Sender) SendMail(ctx context.Context, mail domain.Mail) error {
 	message := gomail.NewMsg()
 	if err := message.From(s.from); err != nil {
 		return err
 	}
-	if err := message.To(mail.To); err != nil {
-		return err
+	if message.To(mail.To) != nil {
+		return errors.New("the recipient is not an e-mail address")
 	}
 	message.Subject(mail.Subject)
 	if err := message.SetBodyTextTemplate(textLayout, mail); err != nil {
@@ -65,5 +67,10 @@ func (s *Sender) SendMail(ctx context.Context, mail domain.Mail) error {
 	if err := message.AddAlternativeHTMLTemplate(htmlLayout, mail); err != nil {
 		return err
 	}
-	return s.client.DialAndSendWithContext(ctx, message)
+	err := s.client.DialAndSendWithContext(ctx, message)
+	if sendError, isSendError := errors.AsType[*gomail.SendError](err); isSendError {
+		// The SMTP server's text can quote the recipient or the message.
+		return fmt.Errorf("SMTP status %d while %s", sendError.ErrorCode(), sendError.Reason)
+	}
+	return err
 }

@@ -3,8 +3,6 @@ package service
 import (
 	"context"
 	"errors"
-	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -108,9 +106,5 @@ func (s *Service) sendEntry(ctx context.Context, entry domain.OutboxEntry) error
 		}
 	}
 	mail.To = recipient.Email
-	if err := s.deps.Mailer.SendMail(ctx, *mail); err != nil {
-		// An SMTP error can quote the address, which must stay out of the log.
-		return fmt.Errorf("send mail: %s", strings.ReplaceAll(err.Error(), mail.To, "<recipient>"))
-	}
-	return nil
+	return s.deps.Mailer.SendMail(ctx, *mail)
 }

@@ -7,7 +7,6 @@ import (
 	"crypto/sha256"
 	"fmt"
 	"math/big"
-	"strings"
 	"time"
 
 	"gorm.io/gorm"
@@ -59,7 +58,7 @@ func (s *Service) RequestCode(ctx context.Context, email, language string) error
 
 	// The outbox would store the code in clear text and could deliver it after it expires.
 	if err := s.deps.Mailer.SendMail(ctx, buildCodeMail(email, language, code)); err != nil {
-		s.deps.Log.ErrorContext(ctx, "sign-in code not sent", "error", strings.ReplaceAll(err.Error(), email, "[recipient]"))
+		s.deps.Log.ErrorContext(ctx, "sign-in code not sent", "error", err)
 		// An unsent code does not use up the hourly limit. One that was guessed at stays, with its failures.
 		if err := s.db(ctx).Delete(&record, "failure_count = 0 AND NOT used").Error; err != nil {
 			return err
