@@ -1,3 +1,5 @@
 <resources>
-    <string name="app_name">Hello App Display Name</string>
+    <string name="app_name" translatable="false">Daylift</string>
+    <string name="channel_notices">Pickups and arrivals</string>
+    <string name="channel_tracking">Trip in progress</string>
 </resources>
