@@ -11,6 +11,7 @@ export function createFiles(controller: DeviceController): Files {
       form.append(fieldName, await response.blob(), file.name);
     },
     deleteFile: async file => controller.appendToLog('deletedFiles', file),
+    deleteTemporaryFiles: async () => controller.setState({ sharedFiles: [] }),
     shareFile: async (file, subject) =>
       controller.appendToLog('sharedFiles', { ...file, subject }),
   };

@@ -19,6 +19,8 @@ export interface Files {
     file: LocalFile,
   ) => Promise<void>;
   deleteFile: (file: LocalFile) => Promise<void>;
+  /** Deletes every capture, import and export that is still on the device. */
+  deleteTemporaryFiles: () => Promise<void>;
   /** Opens the share sheet, which offers e-mail and printing. A dismissal resolves. */
   shareFile: (file: SharedFile, subject: string) => Promise<void>;
 }

@@ -34,7 +34,7 @@ export function SessionProvider({
 }: SessionProviderProps): ReactElement | null {
   const dispatch = useDispatch();
   const queryClient = useQueryClient();
-  const { device, photoCache } = usePlatform();
+  const { device, files, photoCache } = usePlatform();
   const user = useAppSelector(state => state.session.user);
   const { token: storedToken, saveToken, deleteToken } = useStoredToken();
   const [rejectedToken, setRejectedToken] = useState<string>();
@@ -60,8 +60,12 @@ export function SessionProvider({
   const eraseSession = useCallback(async () => {
     dispatch(signedOut());
     queryClient.clear();
-    await Promise.all([deleteToken(), photoCache.clearPhotos()]);
-  }, [dispatch, queryClient, deleteToken, photoCache]);
+    await Promise.all([
+      deleteToken(),
+      photoCache.clearPhotos(),
+      files.deleteTemporaryFiles(),
+    ]);
+  }, [dispatch, queryClient, deleteToken, photoCache, files]);
 
   // Only a driver keeps the screens after the session ends, to finish the cached trip.
   const mustEraseSession =
