@@ -66,16 +66,17 @@ func (d detector) detectFaces(source image.Image, inputSizes []int) []box {
 	for _, inputSize := range inputSizes {
 		resized = scaleImage(resized, float64(inputSize)/float64(max(resized.Bounds().Dx(), resized.Bounds().Dy())))
 		sourcePixelsPerCell := cellSize * float64(sourceLength) / float64(inputSize)
-		detections = append(detections, decodeDetections(d.predictCells(resized, inputSize), sourcePixelsPerCell)...)
+		detections = append(detections, decodeDetections(d.predictCells(resized), sourcePixelsPerCell)...)
 	}
 	return suppressDuplicates(detections)
 }
 
-func (d detector) predictCells(resized image.Image, inputSize int) *neural.Tensor {
-	// The network was trained on squares that are black below and to the right of the image.
-	square := imaging.Paste(imaging.New(inputSize, inputSize, color.Black), resized, image.Point{})
+func (d detector) predictCells(resized image.Image) *neural.Tensor {
+	// Training padded images with black, below and to the right. Whole cells of padding would only cost time.
+	roundUpToCells := func(length int) int { return (length + cellSize - 1) / cellSize * cellSize }
+	canvas := imaging.New(roundUpToCells(resized.Bounds().Dx()), roundUpToCells(resized.Bounds().Dy()), color.Black)
 
-	features := neural.NormaliseImage(square, detectorMeanRGB)
+	features := neural.NormaliseImage(imaging.Paste(canvas, resized, image.Point{}), detectorMeanRGB)
 	for _, stage := range d.stages {
 		// The activation is monotonic, so pooling first gives the same result from fewer values.
 		features = neural.PoolMaximum(stage.convolution.Apply(features), stage.pooling).ApplyLeakyReLU(leakyReLUSlope)
