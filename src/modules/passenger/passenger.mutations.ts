@@ -45,13 +45,18 @@ export function useConfirmedChange(change: ConfirmedChange): PassengerAction {
   const confirm = useConfirm();
   const toast = useToast();
   const cachePassenger = useCachePassenger();
+  const invalidatePlan = useInvalidatePlan();
   const mutation = useMutation({
     mutationFn: change.sendRequest,
     onSuccess: saved => {
       cachePassenger(saved);
       toast.showSuccess(change.successMessage);
     },
-    onError: change.onError ?? toast.showError,
+    onError: error => {
+      // The change may be stored though its reply was lost.
+      invalidatePlan();
+      (change.onError ?? toast.showError)(error);
+    },
   });
   return {
     isRunning: mutation.isPending,

@@ -14,6 +14,7 @@ export interface Choice<Value> {
 interface ChoiceChipProps extends Omit<Choice<string>, 'value'> {
   role: 'radio' | 'checkbox';
   isSelected: boolean;
+  isDense?: boolean;
   onPress: () => void;
 }
 
@@ -22,6 +23,7 @@ export function ChoiceChip({
   icon,
   role,
   isSelected,
+  isDense,
   onPress,
 }: ChoiceChipProps): ReactElement {
   const styles = useStyles();
@@ -34,7 +36,14 @@ export function ChoiceChip({
       onPress={onPress}
       style={styles.target}
     >
-      <Row gap="xs" style={[styles.chip, isSelected && styles.selected]}>
+      <Row
+        gap="xs"
+        style={[
+          styles.chip,
+          isDense && styles.denseChip,
+          isSelected && styles.selected,
+        ]}
+      >
         {icon && <Icon name={icon} size={16} color={color} />}
         <AppText variant="label" color={color}>
           {label}
@@ -76,6 +85,8 @@ export function FilterChips<Value extends string>({
 interface ToggleChipsProps<Value> {
   choices: Choice<Value>[];
   values: Value[];
+  /** Fits seven short labels on one line of a phone. */
+  isDense?: boolean;
   onChange: (values: Value[]) => void;
 }
 
@@ -83,6 +94,7 @@ interface ToggleChipsProps<Value> {
 export function ToggleChips<Value extends string>({
   choices,
   values,
+  isDense,
   onChange,
 }: ToggleChipsProps<Value>): ReactElement {
   const styles = useStyles();
@@ -95,7 +107,11 @@ export function ToggleChips<Value extends string>({
         ),
     );
   return (
-    <Row gap="none" isWrapping style={styles.group}>
+    <Row
+      gap="none"
+      isWrapping
+      style={isDense ? styles.denseGroup : styles.group}
+    >
       {choices.map(choice => (
         <ChoiceChip
           key={choice.value}
@@ -103,6 +119,7 @@ export function ToggleChips<Value extends string>({
           label={choice.label}
           icon={choice.icon}
           isSelected={values.includes(choice.value)}
+          isDense={isDense}
           onPress={() => toggleValue(choice.value)}
         />
       ))}
@@ -112,6 +129,7 @@ export function ToggleChips<Value extends string>({
 
 const useStyles = createUseStyles(colors => ({
   group: { columnGap: spacing.sm },
+  denseGroup: { columnGap: 2 },
   target: {
     justifyContent: 'center',
     maxWidth: '100%',
@@ -124,5 +142,6 @@ const useStyles = createUseStyles(colors => ({
     borderRadius: radii.round,
     backgroundColor: colors.neutralFill,
   },
+  denseChip: { paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.primary },
 }));

@@ -22,7 +22,12 @@ export function WeekdayField({
   }));
   return (
     <Field {...fieldProps}>
-      <ToggleChips choices={choices} values={values} onChange={onChange} />
+      <ToggleChips
+        isDense
+        choices={choices}
+        values={values}
+        onChange={onChange}
+      />
     </Field>
   );
 }

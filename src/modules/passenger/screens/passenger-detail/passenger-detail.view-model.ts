@@ -37,10 +37,10 @@ export function usePassengerDetailViewModel({
       queryClient.setQueryData<Passenger[]>(queryKeys.passengers, passengers =>
         passengers?.filter(passenger => passenger.id !== id),
       );
-      invalidatePlan();
       toast.showSuccess(t('passenger.deletion.done', { name }));
     },
     onError: toast.showError,
+    onSettled: invalidatePlan,
   });
 
   return {

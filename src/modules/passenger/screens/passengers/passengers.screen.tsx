@@ -96,26 +96,24 @@ export function PassengersScreen(): ReactElement {
         getKey={passenger => passenger.id}
         onRefresh={query.refetch}
         header={
-          <>
-            <StaleBanner query={query} />
-            {passengerCount > 0 && (
-              <>
-                <SearchField
-                  placeholder={t('passenger.list.search')}
-                  value={viewModel.searchText}
-                  onChangeText={viewModel.setSearchText}
-                />
-                <FilterChips
-                  choices={PASSENGER_FILTERS.map(value => ({
-                    value,
-                    label: `${t(`passenger.list.filter.${value}`)} ${passengersByFilter[value].length}`,
-                  }))}
-                  value={filter}
-                  onChange={viewModel.setFilter}
-                />
-              </>
-            )}
-          </>
+          passengerCount > 0 && (
+            <>
+              <StaleBanner query={query} />
+              <SearchField
+                placeholder={t('passenger.list.search')}
+                value={viewModel.searchText}
+                onChangeText={viewModel.setSearchText}
+              />
+              <FilterChips
+                choices={PASSENGER_FILTERS.map(value => ({
+                  value,
+                  label: `${t(`passenger.list.filter.${value}`)} ${passengersByFilter[value].length}`,
+                }))}
+                value={filter}
+                onChange={viewModel.setFilter}
+              />
+            </>
+          )
         }
         placeholder={renderPlaceholder()}
         renderItem={passenger => (
