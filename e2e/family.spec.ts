@@ -69,6 +69,22 @@ test('the status catches up when the network returns', async ({
   ).toBeVisible();
 });
 
+test('the date follows the language of the phone', async ({
+  organisation,
+  page,
+  phone,
+}) => {
+  await phone.openApp(await organisation.createFamilyMember([]), {
+    languageCodes: ['es'],
+  });
+
+  await expect(
+    page.getByText(
+      /^(lunes|martes|miércoles|jueves|viernes|sábado|domingo), /i,
+    ),
+  ).toBeVisible();
+});
+
 test('a deactivated family member is signed out', async ({
   organisation,
   page,

@@ -22,7 +22,12 @@ export default defineConfig(({ command }) => ({
   clearScreen: false,
   plugins: [workletsPlugin, react()],
   define: { global: 'globalThis', __DEV__: command === 'serve' },
-  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  resolve: {
+    alias: { 'react-native': 'react-native-web' },
+    extensions,
+    // Without Vite's `jsnext:main`, which loads a second copy of moment that lacks the imported locales.
+    mainFields: ['browser', 'module'],
+  },
   optimizeDeps: {
     rolldownOptions: {
       moduleTypes,
