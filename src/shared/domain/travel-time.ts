@@ -1,6 +1,12 @@
 import type { Coordinates } from '../../core/api.generated';
 import { getDistanceMetres } from './geometry';
 
+/** Shown in place of an ETA that is unknown. */
+export const NO_ESTIMATE = '—';
+
+/** Others see a driver's ETAs for this long after the position that carried them. */
+export const MAX_ETA_AGE_MS = 2 * 60_000;
+
 /** 30 km/h. */
 const METRES_PER_MINUTE = 500;
 const MINUTES_PER_STOP = 3;

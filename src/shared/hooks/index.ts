@@ -1,6 +1,7 @@
 export * from './use-call-phone.hook';
 export * from './use-confirm.hook';
 export * from './use-describe-error.hook';
+export * from './use-describe-record.hook';
 export * from './use-discard-guard.hook';
 export * from './use-formatter.hook';
 export * from './use-invalidate-plan.hook';

@@ -1,4 +1,5 @@
 import type { FamilyRide } from '../../../core/api.generated';
+import { MAX_ETA_AGE_MS } from '../../../shared/domain/travel-time';
 
 export type RideState =
   | 'planned'
@@ -94,9 +95,6 @@ export function getLastEventAt(ride: FamilyRide): string | undefined {
     DroppedOff: ride.dropoffAt,
   }[ride.status];
 }
-
-/** The server withholds an ETA after this long without a position. The app does the same while it cannot refetch. */
-const MAX_ETA_AGE_MS = 2 * 60_000;
 
 /** Compares only the phone's own times, so that a wrong clock cannot hide an ETA. */
 export function expireEta(

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AbsenceReason } from '../../../core/api.generated';
 import { Avatar, Sheet } from '../../../shared/components';
-import type { Rider } from '../domain/rider';
+import type { Rider } from '../../../shared/domain/rider';
 import { useRecorder } from '../hooks/use-recorder.hook';
 import { ReasonForm } from './reason-form.component';
 

@@ -7,10 +7,10 @@ import {
   Avatar,
   Chip,
   Column,
+  RiderStatusChip,
   Row,
-  StatusChip,
 } from '../../../shared/components';
-import type { Rider } from '../domain/rider';
+import type { Rider } from '../../../shared/domain/rider';
 import { CallButton } from './call-button.component';
 
 interface RiderProfileProps {
@@ -49,26 +49,6 @@ export function RiderProfile({
       </Column>
       {trailing}
     </Row>
-  );
-}
-
-export function RiderStatusChip({
-  trip,
-  rider,
-}: {
-  trip: Trip;
-  rider: Rider;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { status } = rider.record;
-  const isTripOver = trip.state === 'Completed' || trip.state === 'Cancelled';
-  return (
-    <StatusChip
-      status={status}
-      label={
-        status === 'Pending' && isTripOver ? t('common.notPickedUp') : undefined
-      }
-    />
   );
 }
 

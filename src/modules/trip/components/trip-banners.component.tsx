@@ -5,7 +5,7 @@ import type { Trip } from '../../../core/api.generated';
 import { Banner, IconButton } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
 import { useAppSelector } from '../../../store/hooks';
-import { filterByStatus, listRiders } from '../domain/rider';
+import { filterByStatus, listRiders } from '../../../shared/domain/rider';
 import { changesRead } from '../store/trip-cache.slice';
 import { QueueBanner } from './queue-banner.component';
 

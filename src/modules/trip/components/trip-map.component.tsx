@@ -1,18 +1,12 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Coordinates } from '../../../core/api.generated';
 import type { MapMarker } from '../../../platform/map';
 import { usePlatform } from '../../../platform/platform.context';
-import { Marker } from '../../../shared/components';
-import type { StopProgress } from '../../../shared/domain/stop-progress';
+import { useStopMarkers } from '../../../shared/components';
 import { createUseStyles, radii } from '../../../shared/theme';
-import {
-  getStopName,
-  getStopNumber,
-  isSkipped,
-  type Itinerary,
-} from '../domain/itinerary';
+import type { Itinerary } from '../../../shared/domain/itinerary';
 import { usePosition } from '../hooks/use-position.hook';
 
 interface TripMapProps {
@@ -28,29 +22,7 @@ export function TripMap({ itinerary, focus }: TripMapProps): ReactElement {
   const { fix } = usePosition();
   const { stops, remainingStops, currentStop } = itinerary;
 
-  const stopMarkers = useMemo(
-    () =>
-      itinerary.stops.map((stop): MapMarker => {
-        const number = getStopNumber(itinerary, stop);
-        const isCurrent = stop === itinerary.currentStop;
-        return {
-          key: [
-            stop.key,
-            number,
-            isCurrent,
-            stop.isFinal,
-            isSkipped(stop),
-          ].join(),
-          coordinates: stop.stop,
-          icon: <StopMarker itinerary={itinerary} stop={stop} />,
-          accessibilityLabel: t('trip.map.stop', {
-            number,
-            name: getStopName(stop),
-          }),
-        };
-      }),
-    [itinerary, t],
-  );
+  const stopMarkers = useStopMarkers(itinerary);
   const vehicleMarkers: MapMarker[] = fix
     ? [
         {
@@ -86,31 +58,6 @@ export function TripMap({ itinerary, focus }: TripMapProps): ReactElement {
 /** To about 100 m, so that the map refits as the vehicle travels and not on every fix. */
 function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
   return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
-}
-
-export function StopMarker({
-  itinerary,
-  stop,
-}: {
-  itinerary: Itinerary;
-  stop: StopProgress;
-}): ReactElement {
-  if (isSkipped(stop)) {
-    return <Marker content="remove" color="textMuted" />;
-  }
-  if (stop.isFinal) {
-    return <Marker content="checkmark" color="success" />;
-  }
-  return (
-    <Marker
-      content={
-        stop.stop.kind === 'centre'
-          ? 'business'
-          : getStopNumber(itinerary, stop)
-      }
-      color={stop === itinerary.currentStop ? 'primary' : 'textSecondary'}
-    />
-  );
 }
 
 const useStyles = createUseStyles(colors => ({

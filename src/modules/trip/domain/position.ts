@@ -7,9 +7,6 @@ import { estimateTravelMinutes } from '../../../shared/domain/travel-time';
 const ARRIVAL_RADIUS_METRES = 150;
 const MAX_FIX_AGE_MS = 60_000;
 
-/** Shown in place of an ETA without a position. */
-export const NO_ESTIMATE = '—';
-
 export interface StopEstimate {
   /** Epoch milliseconds. */
   eta: number;

@@ -9,7 +9,7 @@ import {
   getDropoffPlace,
 } from '../../../shared/domain/status-transition';
 import type { StopAction } from '../../../shared/domain/stop-progress';
-import type { Rider } from './rider';
+import type { Rider } from '../../../shared/domain/rider';
 
 export const MAX_FAILURE_COUNT = 3;
 export const MIN_PASSING_FACE_SCORE = 0.8;

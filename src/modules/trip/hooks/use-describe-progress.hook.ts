@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { getStopNumber, type Itinerary } from '../domain/itinerary';
+import {
+  getStopNumber,
+  type Itinerary,
+} from '../../../shared/domain/itinerary';
 
 /** "Stop 3 of 7", or that no stop remains. */
 export function useDescribeProgress(itinerary: Itinerary): string {

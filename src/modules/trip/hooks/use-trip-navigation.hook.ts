@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import type { Itinerary } from '../domain/itinerary';
+import type { Itinerary } from '../../../shared/domain/itinerary';
 
 interface TripNavigation {
   /** Opens the map, or the stop that the driver has arrived at. */

@@ -3,7 +3,7 @@ import type { PositionUpdate, StopEta } from '../../../core/api.generated';
 import type { PositionFix } from '../../../platform/location';
 import type { StopProgress } from '../../../shared/domain/stop-progress';
 import type { RootState } from '../../../store/store';
-import { getItinerary } from '../domain/itinerary';
+import { getItinerary } from '../../../shared/domain/itinerary';
 import { estimateStops, getFreshFix } from '../domain/position';
 import {
   selectOpenTrips,

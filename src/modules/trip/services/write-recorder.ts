@@ -8,7 +8,7 @@ import {
 } from '../../../shared/domain/status-transition';
 import type { RootState } from '../../../store/store';
 import { getFreshFix } from '../domain/position';
-import { countOnBoard, findRider } from '../domain/rider';
+import { countOnBoard, findRider } from '../../../shared/domain/rider';
 import type { WriteRequest } from '../domain/trip-write';
 import type { EventDraft } from '../domain/verification';
 import { selectTrip, selectTrips } from '../store/trip.selectors';

@@ -9,8 +9,8 @@ import {
   Sheet,
 } from '../../../../shared/components';
 import type { StopProgress } from '../../../../shared/domain/stop-progress';
-import { countDone } from '../../domain/itinerary';
-import { listRiders } from '../../domain/rider';
+import { countDone } from '../../../../shared/domain/itinerary';
+import { listRiders } from '../../../../shared/domain/rider';
 import { type CardMethod, identifyCard } from '../../domain/verification';
 import { Acceptance } from './acceptance.component';
 import { CardReader } from './card-reader.component';

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { Trip } from '../../../../core/api.generated';
 import { usePlatform } from '../../../../platform/platform.context';
 import type { StopAction } from '../../../../shared/domain/stop-progress';
-import type { Rider } from '../../domain/rider';
+import type { Rider } from '../../../../shared/domain/rider';
 import {
   type EventDraft,
   isReceiverRequired,

@@ -9,8 +9,8 @@ import {
   Sheet,
 } from '../../../../shared/components';
 import { canApplyEvent } from '../../../../shared/domain/status-transition';
-import { getStopName } from '../../domain/itinerary';
-import { findRider, type Rider } from '../../domain/rider';
+import { getStopName } from '../../../../shared/domain/itinerary';
+import { findRider, type Rider } from '../../../../shared/domain/rider';
 import {
   MAX_FAILURE_COUNT,
   type VerificationTarget,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { FaceMatch, Trip } from '../../../../core/api.generated';
 import { useIsOnline } from '../../../../shared/hooks';
 import { useCurrentUser } from '../../../auth';
-import type { Rider } from '../../domain/rider';
+import type { Rider } from '../../../../shared/domain/rider';
 import {
   type CardMethod,
   type CheckMethod,

@@ -11,7 +11,7 @@ import { TripActions } from '../../components/trip-actions.component';
 import { TripBanners } from '../../components/trip-banners.component';
 import { TripMap } from '../../components/trip-map.component';
 import { isAtStop } from '../../domain/position';
-import { countOnBoard } from '../../domain/rider';
+import { countOnBoard } from '../../../../shared/domain/rider';
 import { useDescribeProgress } from '../../hooks/use-describe-progress.hook';
 import { useOpenDirections } from '../../hooks/use-open-directions.hook';
 import { usePosition } from '../../hooks/use-position.hook';

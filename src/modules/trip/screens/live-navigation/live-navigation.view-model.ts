@@ -5,7 +5,10 @@ import type { Trip } from '../../../../core/api.generated';
 import { getDistanceMetres } from '../../../../shared/domain/geometry';
 import type { StopProgress } from '../../../../shared/domain/stop-progress';
 import { useConfirm, useFormatter } from '../../../../shared/hooks';
-import { getStopName, type Itinerary } from '../../domain/itinerary';
+import {
+  getStopName,
+  type Itinerary,
+} from '../../../../shared/domain/itinerary';
 import { getFreshFix, isAtStop } from '../../domain/position';
 import { useDriverServices } from '../../driver.context';
 import { useItinerary } from '../../hooks/use-itinerary.hook';

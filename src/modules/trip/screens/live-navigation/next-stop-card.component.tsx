@@ -15,12 +15,16 @@ import {
   isFinalForAction,
   type StopProgress,
 } from '../../../../shared/domain/stop-progress';
+import { NO_ESTIMATE } from '../../../../shared/domain/travel-time';
 import { useFormatter } from '../../../../shared/hooks';
 import { RiderProfile } from '../../components/rider-profile.component';
 import { TripBanners } from '../../components/trip-banners.component';
-import { getStopName, type Itinerary } from '../../domain/itinerary';
-import { estimateStops, NO_ESTIMATE } from '../../domain/position';
-import { listRiders } from '../../domain/rider';
+import {
+  getStopName,
+  type Itinerary,
+} from '../../../../shared/domain/itinerary';
+import { estimateStops } from '../../domain/position';
+import { listRiders } from '../../../../shared/domain/rider';
 import { useOpenDirections } from '../../hooks/use-open-directions.hook';
 import { usePosition } from '../../hooks/use-position.hook';
 
@@ -91,7 +95,7 @@ export function NextStopCard({
         <>
           <Banner
             tone="warning"
-            title={t('trip.stop.secondVisit')}
+            title={t('common.stop.secondVisit')}
             message={t('trip.stop.secondVisitHint')}
           />
           <Button

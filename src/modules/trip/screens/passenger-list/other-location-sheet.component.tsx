@@ -11,7 +11,7 @@ import {
 } from '../../../../shared/components';
 import { createFieldRules } from '../../../../shared/i18n/field-rules';
 import { MAX_REASON_LENGTH } from '../../components/reason-form.component';
-import type { Rider } from '../../domain/rider';
+import type { Rider } from '../../../../shared/domain/rider';
 import type { VerificationTarget } from '../../domain/verification';
 
 interface OtherLocationSheetProps {

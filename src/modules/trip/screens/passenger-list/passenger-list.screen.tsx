@@ -21,8 +21,8 @@ import {
   countOnBoard,
   filterByStatus,
   PASSENGER_STATUSES,
-} from '../../domain/rider';
-import { useDescribeRecord } from '../../hooks/use-describe-record.hook';
+} from '../../../../shared/domain/rider';
+import { useDescribeRecord } from '../../../../shared/hooks';
 import { useRefreshTrips } from '../../trip.queries';
 import { OtherLocationSheet } from './other-location-sheet.component';
 import {

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { PassengerStatus, Trip } from '../../../../core/api.generated';
 import type { SheetAction } from '../../../../shared/components';
 import { canApplyEvent } from '../../../../shared/domain/status-transition';
-import { filterByStatus, listRiders, type Rider } from '../../domain/rider';
+import {
+  filterByStatus,
+  listRiders,
+  type Rider,
+} from '../../../../shared/domain/rider';
 import type { VerificationTarget } from '../../domain/verification';
 
 export type StatusFilter = PassengerStatus | 'all';

@@ -15,8 +15,8 @@ import {
 } from '../../../../shared/domain/stop-progress';
 import { createUseStyles } from '../../../../shared/theme';
 import { RiderProfile } from '../../components/rider-profile.component';
-import type { Rider } from '../../domain/rider';
-import { useDescribeRecord } from '../../hooks/use-describe-record.hook';
+import type { Rider } from '../../../../shared/domain/rider';
+import { useDescribeRecord } from '../../../../shared/hooks';
 import type { StopSheet } from './stop-handling.view-model';
 
 interface RiderCardProps {

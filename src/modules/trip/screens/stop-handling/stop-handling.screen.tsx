@@ -12,7 +12,7 @@ import { TripActions } from '../../components/trip-actions.component';
 import { TripBanners } from '../../components/trip-banners.component';
 import { ScanCardsSheet } from '../../components/verification/scan-cards-sheet.component';
 import { VerificationSheet } from '../../components/verification/verification-sheet.component';
-import { countDone, getStopName } from '../../domain/itinerary';
+import { countDone, getStopName } from '../../../../shared/domain/itinerary';
 import { RiderCard } from './rider-card.component';
 import { useStopHandlingViewModel } from './stop-handling.view-model';
 

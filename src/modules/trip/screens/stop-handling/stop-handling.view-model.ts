@@ -9,7 +9,7 @@ import {
   type StopProgress,
 } from '../../../../shared/domain/stop-progress';
 import { useConfirm, useFormatter } from '../../../../shared/hooks';
-import { listRiders, type Rider } from '../../domain/rider';
+import { listRiders, type Rider } from '../../../../shared/domain/rider';
 import type { VerificationTarget } from '../../domain/verification';
 import { useItinerary } from '../../hooks/use-itinerary.hook';
 import { useRecorder } from '../../hooks/use-recorder.hook';

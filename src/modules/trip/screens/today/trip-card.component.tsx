@@ -21,7 +21,7 @@ import {
 import { useFormatter } from '../../../../shared/hooks';
 import { createUseStyles } from '../../../../shared/theme';
 import { useAppSelector } from '../../../../store/hooks';
-import { countOnBoard, listRiders } from '../../domain/rider';
+import { countOnBoard, listRiders } from '../../../../shared/domain/rider';
 import { useDescribeProgress } from '../../hooks/use-describe-progress.hook';
 import { useItinerary } from '../../hooks/use-itinerary.hook';
 import { useTripNavigation } from '../../hooks/use-trip-navigation.hook';

@@ -8,19 +8,21 @@ import {
   Column,
   Row,
   StatusChip,
+  StopHeading,
+  StopMarker,
   Touchable,
 } from '../../../../shared/components';
 import type { StopProgress } from '../../../../shared/domain/stop-progress';
+import { NO_ESTIMATE } from '../../../../shared/domain/travel-time';
 import { useFormatter } from '../../../../shared/hooks';
 import { spacing } from '../../../../shared/theme';
-import { StopMarker } from '../../components/trip-map.component';
-import { getStopName, isSkipped, type Itinerary } from '../../domain/itinerary';
-import { NO_ESTIMATE, type StopEstimate } from '../../domain/position';
+import type { Itinerary } from '../../../../shared/domain/itinerary';
+import type { StopEstimate } from '../../domain/position';
 import {
   filterByStatus,
   listRiders,
   PASSENGER_STATUSES,
-} from '../../domain/rider';
+} from '../../../../shared/domain/rider';
 
 interface StopRowProps {
   trip: Trip;
@@ -39,38 +41,15 @@ export function StopRow({
   estimates,
   onPress,
 }: StopRowProps): ReactElement {
-  const { t } = useTranslation();
   const { formatTime, formatDistance } = useFormatter();
   const estimate = estimates?.get(stop.key);
-  const { address, plannedOffsetMinutes } = stop.stop;
-
-  const getPlan = (): string => {
-    if (stop.isDeferred) {
-      return t('trip.stop.secondVisit');
-    }
-    return isSkipped(stop)
-      ? t('trip.detail.skipped')
-      : t('trip.detail.planned', {
-          time: formatTime(plannedStartTime + plannedOffsetMinutes * 60_000),
-        });
-  };
 
   const content = (
     <Row style={styles.row}>
       <StopMarker itinerary={itinerary} stop={stop} />
       <Column gap="sm" isFlexible>
         <Row gap="sm" style={styles.heading}>
-          <Column gap="none" isFlexible>
-            <AppText variant="heading">{getStopName(stop)}</AppText>
-            {address !== getStopName(stop) && !!address && (
-              <AppText variant="caption" color="textSecondary">
-                {address}
-              </AppText>
-            )}
-            <AppText variant="caption" color="textSecondary">
-              {getPlan()}
-            </AppText>
-          </Column>
+          <StopHeading stop={stop} plannedStartTime={plannedStartTime} />
           {estimates && !stop.isFinal && (
             <View style={styles.estimate}>
               <AppText variant="heading" color="primary">

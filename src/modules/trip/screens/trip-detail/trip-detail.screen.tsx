@@ -20,7 +20,7 @@ import { PermissionBanner } from '../../components/permission-banner.component';
 import { TripActions } from '../../components/trip-actions.component';
 import { TripBanners } from '../../components/trip-banners.component';
 import { TripMap } from '../../components/trip-map.component';
-import { getStopName } from '../../domain/itinerary';
+import { getStopName } from '../../../../shared/domain/itinerary';
 import { useOpenDirections } from '../../hooks/use-open-directions.hook';
 import { useRefreshTrips } from '../../trip.queries';
 import { StopRow } from './stop-row.component';

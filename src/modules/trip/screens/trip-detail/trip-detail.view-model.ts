@@ -13,7 +13,7 @@ import {
   useToday,
 } from '../../../../shared/hooks';
 import { useAppSelector } from '../../../../store/hooks';
-import type { Itinerary } from '../../domain/itinerary';
+import type { Itinerary } from '../../../../shared/domain/itinerary';
 import { estimateStops, type StopEstimate } from '../../domain/position';
 import { useDriverServices } from '../../driver.context';
 import { useItinerary } from '../../hooks/use-itinerary.hook';

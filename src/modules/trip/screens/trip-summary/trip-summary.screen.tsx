@@ -1,31 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { Trip } from '../../../../core/api.generated';
 import {
-  AppText,
-  Avatar,
   Banner,
   Button,
   CardList,
-  Column,
   EmptyState,
-  Row,
+  RideRow,
   Screen,
-  StatRow,
-  statusAppearances,
+  StatusCountRow,
 } from '../../../../shared/components';
 import { useFormatter } from '../../../../shared/hooks';
-import { spacing, tones } from '../../../../shared/theme';
-import { RiderStatusChip } from '../../components/rider-profile.component';
 import { TripBanners } from '../../components/trip-banners.component';
-import {
-  filterByStatus,
-  PASSENGER_STATUSES,
-  type Rider,
-} from '../../domain/rider';
-import { useDescribeRecord } from '../../hooks/use-describe-record.hook';
 import { useTripSummaryViewModel } from './trip-summary.view-model';
 import { VehicleCheck } from './vehicle-check.component';
 
@@ -97,13 +84,7 @@ export function TripSummaryScreen({ trip }: { trip: Trip }): ReactElement {
           message={trip.vehicleCheckedAt && t('trip.summary.vehicleChecked')}
         />
       )}
-      <StatRow
-        stats={PASSENGER_STATUSES.map(status => ({
-          label: t(`common.status.${status}`),
-          value: filterByStatus(riders, status).length,
-          color: tones[statusAppearances[status].tone].text,
-        }))}
-      />
+      <StatusCountRow riders={riders} />
     </>
   );
 
@@ -132,29 +113,3 @@ export function TripSummaryScreen({ trip }: { trip: Trip }): ReactElement {
     </Screen>
   );
 }
-
-function RideRow({ trip, rider }: { trip: Trip; rider: Rider }): ReactElement {
-  const ride = useDescribeRecord().describeRide(rider.record);
-  return (
-    <Row style={styles.row}>
-      <Avatar name={rider.name} photoUrl={rider.photoUrl} size={40} />
-      <Row gap="xs" isFlexible isWrapping>
-        <Column gap="none" style={styles.text}>
-          <AppText variant="bodyStrong">{rider.name}</AppText>
-          {!!ride && (
-            <AppText variant="caption" color="textSecondary">
-              {ride}
-            </AppText>
-          )}
-        </Column>
-        <RiderStatusChip trip={trip} rider={rider} />
-      </Row>
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.md },
-  // The chip moves below the name when less than this width would be left.
-  text: { flexGrow: 1, flexBasis: 120 },
-});

@@ -8,7 +8,7 @@ import {
   filterByStatus,
   listRiders,
   type Rider,
-} from '../../domain/rider';
+} from '../../../../shared/domain/rider';
 import { useRecorder } from '../../hooks/use-recorder.hook';
 import { useTripNavigation } from '../../hooks/use-trip-navigation.hook';
 

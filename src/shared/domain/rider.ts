@@ -3,7 +3,7 @@ import type {
   PassengerTripStatus,
   Trip,
   TripPassenger,
-} from '../../../core/api.generated';
+} from '../../core/api.generated';
 
 /** A passenger together with their record on one trip. */
 export interface Rider extends TripPassenger {

@@ -1,10 +1,10 @@
-import type { Trip } from '../../../core/api.generated';
+import type { Trip } from '../../core/api.generated';
 import {
   isFinalForAction,
   listRemainingStops,
   listStopProgress,
   type StopProgress,
-} from '../../../shared/domain/stop-progress';
+} from './stop-progress';
 
 /** The stop that the driver chose as the next, or has arrived at. It exists on the phone only. */
 export interface StopSelection {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { PassengerTripStatus } from '../../../core/api.generated';
-import { useFormatter } from '../../../shared/hooks';
+import type { PassengerTripStatus } from '../../core/api.generated';
+import { useFormatter } from './use-formatter.hook';
 
 interface RecordDescriptions {
   /** The latest event: "8:16 · QR code". Empty for a Pending passenger. */
@@ -40,10 +40,10 @@ export function useDescribeRecord(): RecordDescriptions {
     joinParts([
       record.dropoffLocation,
       record.handoverFailedAt && record.dropoffPlace === 'centre'
-        ? t('trip.rider.backAtCentre')
+        ? t('common.ride.backAtCentre')
         : undefined,
       record.receivedBy &&
-        t('trip.rider.receivedBy', { name: record.receivedBy }),
+        t('common.ride.receivedBy', { name: record.receivedBy }),
     ]);
 
   return {

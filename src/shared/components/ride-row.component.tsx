@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Trip } from '../../core/api.generated';
+import {
+  filterByStatus,
+  PASSENGER_STATUSES,
+  type Rider,
+} from '../domain/rider';
+import { useDescribeRecord } from '../hooks';
+import { spacing, tones } from '../theme';
+import { AppText } from './app-text.component';
+import { Avatar } from './avatar.component';
+import { Column, Row } from './layout.component';
+import { StatRow } from './stat-row.component';
+import { statusAppearances, StatusChip } from './status-chip.component';
+
+interface RiderProps {
+  trip: Trip;
+  rider: Rider;
+}
+
+export function RiderStatusChip({ trip, rider }: RiderProps): ReactElement {
+  const { t } = useTranslation();
+  const { status } = rider.record;
+  const isTripOver = trip.state === 'Completed' || trip.state === 'Cancelled';
+  return (
+    <StatusChip
+      status={status}
+      label={
+        status === 'Pending' && isTripOver ? t('common.notPickedUp') : undefined
+      }
+    />
+  );
+}
+
+/** A passenger with the times and the status of their ride. */
+export function RideRow({
+  trip,
+  rider,
+  trailing,
+}: RiderProps & { trailing?: ReactNode }): ReactElement {
+  const ride = useDescribeRecord().describeRide(rider.record);
+  return (
+    <Row style={styles.row}>
+      <Avatar name={rider.name} photoUrl={rider.photoUrl} size={40} />
+      <Row gap="xs" isFlexible isWrapping>
+        <Column gap="none" style={styles.text}>
+          <AppText variant="bodyStrong">{rider.name}</AppText>
+          {!!ride && (
+            <AppText variant="caption" color="textSecondary">
+              {ride}
+            </AppText>
+          )}
+        </Column>
+        <RiderStatusChip trip={trip} rider={rider} />
+      </Row>
+      {trailing}
+    </Row>
+  );
+}
+
+export function StatusCountRow({ riders }: { riders: Rider[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <StatRow
+      stats={PASSENGER_STATUSES.map(status => ({
+        label: t(`common.status.${status}`),
+        value: filterByStatus(riders, status).length,
+        color: tones[statusAppearances[status].tone].text,
+      }))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  // The chip moves below the name when less than this width would be left.
+  text: { flexGrow: 1, flexBasis: 120 },
+});
