@@ -3083,6 +3083,9 @@ components:
           type: string
         driverPhone:
           type: string
+        needsDriver:
+          type: boolean
+          description: The trip is Scheduled and its driver is no longer an active driver
         date:
           type: string
           format: date
@@ -3162,6 +3165,9 @@ components:
           type: string
         driverPhone:
           type: string
+        needsDriver:
+          type: boolean
+          description: The trip is Scheduled and its driver is no longer an active driver
         date:
           type: string
           format: date

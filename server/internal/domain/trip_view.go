@@ -56,6 +56,11 @@ func (s TripSummary) CountStatus(status Status) int {
 	return count
 }
 
+// NeedsDriver reports whether the trip is Scheduled for someone who has been deactivated or given another role.
+func (s TripSummary) NeedsDriver() bool {
+	return s.State == TripScheduled && (!s.Driver.Active || s.Driver.Role != RoleDriver)
+}
+
 // CountFinalStops returns how many stops have nobody left to pick up or drop off.
 func (s TripSummary) CountFinalStops() int {
 	count := 0
