@@ -1,7 +1,2 @@
-export type DispatchParamList = {
-  TripForm: { routeId?: string; date?: string } | undefined;
-  LiveTrip: { tripId: string };
-};
-const EmptyScreen = (): null => null;
-export const dispatchScreens = { TripForm: EmptyScreen, LiveTrip: EmptyScreen };
-export const BoardScreen = EmptyScreen;
+export { type DispatchParamList, dispatchScreens } from './dispatch.routes';
+export { BoardScreen } from './screens/board/board.screen';

@@ -12,7 +12,8 @@ export interface Choice<Value> {
 }
 
 interface ChoiceChipProps extends Omit<Choice<string>, 'value'> {
-  role: 'radio' | 'checkbox';
+  /** `button` is for a chip that opens a picker. */
+  role: 'radio' | 'checkbox' | 'button';
   isSelected: boolean;
   isDense?: boolean;
   onPress: () => void;
@@ -32,7 +33,7 @@ export function ChoiceChip({
     <Touchable
       role={role}
       aria-label={label}
-      aria-checked={isSelected}
+      aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
       style={styles.target}
     >
@@ -55,11 +56,11 @@ export function ChoiceChip({
 
 interface FilterChipsProps<Value> {
   choices: Choice<Value>[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
 }
 
-/** Exactly one chip is selected. */
+/** At most one chip is selected. */
 export function FilterChips<Value extends string>({
   choices,
   value,

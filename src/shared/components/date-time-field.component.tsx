@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { usePlatform } from '../../platform/platform.context';
 import { useFormatter } from '../hooks';
+import type { DateStyle } from '../i18n/formatter';
 import type { FieldProps } from './field.component';
 import { PickerField } from './picker-field.component';
 
@@ -8,12 +9,14 @@ interface DateTimeFieldProps extends FieldProps {
   mode: 'date' | 'time';
   /** YYYY-MM-DD for `date`, HH:mm for `time`. */
   value: string;
+  dateStyle?: DateStyle;
   onChange: (value: string) => void;
 }
 
 export function DateTimeField({
   mode,
   value,
+  dateStyle,
   onChange,
   ...fieldProps
 }: DateTimeFieldProps): ReactElement {
@@ -25,7 +28,11 @@ export function DateTimeField({
       <PickerField
         {...fieldProps}
         icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
-        valueText={mode === 'date' ? formatDate(value) : formatTimeOfDay(value)}
+        valueText={
+          mode === 'date'
+            ? formatDate(value, dateStyle)
+            : formatTimeOfDay(value)
+        }
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (

@@ -1,0 +1,168 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Trip } from '../../../../core/api.generated';
+import { POLLING_INTERVAL_MS } from '../../../../core/query-client';
+import type { ScreenProps } from '../../../../navigation/route-params';
+import {
+  Banner,
+  Button,
+  CardSectionList,
+  ExpandableMap,
+  IconButton,
+  QueryScreen,
+  type QueryState,
+  Screen,
+  StaleBanner,
+  StatusCountRow,
+  useStopMarkers,
+} from '../../../../shared/components';
+import { getItinerary } from '../../../../shared/domain/itinerary';
+import { filterByStatus, listRiders } from '../../../../shared/domain/rider';
+import { useFormatter, useNow } from '../../../../shared/hooks';
+import { useTrip } from '../../../history';
+import { DriverUnavailableBanner } from '../../components/driver-unavailable-banner.component';
+import { useVehicleMarkers } from '../../components/vehicle-status.component';
+import { listCurrentEtas } from '../../domain/vehicle-status';
+import { DriverCard } from './driver-card.component';
+import { useLiveTripViewModel } from './live-trip.view-model';
+import { StopCard } from './stop-card.component';
+import { TripDialogs } from './trip-dialogs.component';
+
+export function LiveTripScreen({
+  route,
+}: ScreenProps<'LiveTrip'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useTrip(route.params.tripId);
+  return query.data ? (
+    <LiveTrip trip={query.data} query={query} />
+  ) : (
+    <QueryScreen title={t('dispatch.trip.title')} query={query} />
+  );
+}
+
+function LiveTrip({
+  trip,
+  query,
+}: {
+  trip: Trip;
+  query: QueryState;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatTimeOfDay } = useFormatter();
+  const model = useLiveTripViewModel(trip);
+  const now = useNow(POLLING_INTERVAL_MS);
+  const etas = listCurrentEtas(trip, now);
+  // The driver may serve the stops in any order. The first ETA names their choice.
+  const stopKey = etas[0]?.stopId;
+  const itinerary = useMemo(
+    () =>
+      getItinerary(trip, stopKey ? { stopKey, hasArrived: false } : undefined),
+    [trip, stopKey],
+  );
+  const markers = [
+    ...useStopMarkers(itinerary),
+    ...useVehicleMarkers([trip], now),
+  ];
+  const riders = listRiders(trip);
+  const strandedRiders =
+    trip.state === 'Cancelled' ? filterByStatus(riders, 'PickedUp') : [];
+  const isScheduled = trip.state === 'Scheduled';
+
+  return (
+    <Screen
+      title={trip.name}
+      subtitle={`${formatDate(trip.date, 'short')} · ${formatTimeOfDay(trip.plannedStart)}`}
+      actions={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('common.moreActions')}
+          onPress={() => model.setDialog({ kind: 'menu' })}
+        />
+      }
+      footer={
+        <>
+          {model.isBusy && (
+            <Banner
+              tone="primary"
+              icon="hourglass"
+              message={t('dispatch.trip.working')}
+            />
+          )}
+          {isScheduled ? (
+            <Button
+              label={t('dispatch.trip.changePlan')}
+              icon="create-outline"
+              onPress={model.openForm}
+            />
+          ) : (
+            <Button
+              label={t('dispatch.trip.openRecord')}
+              icon="document-text-outline"
+              variant={trip.isOpen ? 'outline' : 'primary'}
+              onPress={model.openRecord}
+            />
+          )}
+        </>
+      }
+    >
+      <CardSectionList
+        onRefresh={query.refetch}
+        cover={
+          <ExpandableMap
+            title={trip.name}
+            markers={markers}
+            path={trip.stopSnapshot}
+            focusPoints={markers.map(marker => marker.coordinates)}
+          />
+        }
+        header={
+          <>
+            <StaleBanner query={query} />
+            {trip.needsDriver && <DriverUnavailableBanner trip={trip} />}
+            {strandedRiders.map(rider => (
+              <Banner
+                key={rider.id}
+                tone="danger"
+                title={t('dispatch.trip.stillOnBoard', { name: rider.name })}
+                message={t('dispatch.trip.stillOnBoardHint')}
+                onPress={() =>
+                  model.setDialog({ kind: 'closure', passenger: rider })
+                }
+              />
+            ))}
+            <DriverCard trip={trip} now={now} />
+            {!isScheduled && <StatusCountRow riders={riders} />}
+          </>
+        }
+        sections={[
+          {
+            title: `${t('common.stopCount', { count: trip.stopSnapshot.length })} · ${t('common.passengerCount', { count: riders.length })}`,
+            rows: itinerary.stops.map(stop => (
+              <StopCard
+                key={stop.key}
+                trip={trip}
+                itinerary={itinerary}
+                stop={stop}
+                etas={etas}
+                onRiderPress={rider =>
+                  model.setDialog({ kind: 'riderMenu', rider })
+                }
+              />
+            )),
+          },
+        ]}
+        footer={
+          isScheduled && (
+            <Button
+              label={t('dispatch.passenger.add')}
+              icon="person-add"
+              variant="tinted"
+              onPress={() => model.setDialog({ kind: 'addition' })}
+            />
+          )
+        }
+      />
+      <TripDialogs trip={trip} model={model} />
+    </Screen>
+  );
+}

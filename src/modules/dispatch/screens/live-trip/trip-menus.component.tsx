@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Trip } from '../../../../core/api.generated';
+import { ActionSheet, type SheetAction } from '../../../../shared/components';
+import type { Rider } from '../../../../shared/domain/rider';
+import { useCallPhone } from '../../../../shared/hooks';
+import type { LiveTripViewModel } from './live-trip.view-model';
+
+interface MenuProps {
+  trip: Trip;
+  model: LiveTripViewModel;
+  onClose: () => void;
+}
+
+export function TripMenu({ trip, model, onClose }: MenuProps): ReactElement {
+  const { t } = useTranslation();
+  const actions: SheetAction[] = [];
+  if (trip.state === 'Scheduled') {
+    actions.push({
+      title: t('dispatch.passenger.add'),
+      icon: 'person-add-outline',
+      onPress: () => model.setDialog({ kind: 'addition' }),
+    });
+  }
+  if (trip.isOpen) {
+    actions.push({
+      title: t('dispatch.trip.changeDriver'),
+      icon: 'swap-horizontal',
+      onPress: model.openForm,
+    });
+  }
+  actions.push({
+    title: t('dispatch.trip.print'),
+    subtitle: t('dispatch.trip.printHint'),
+    icon: 'print-outline',
+    onPress: model.printManifest,
+  });
+  if (trip.state === 'Scheduled' || trip.state === 'InProgress') {
+    actions.push({
+      title: t('dispatch.cancel.action'),
+      icon: 'close-circle-outline',
+      isDestructive: true,
+      onPress: model.cancelTrip,
+    });
+  }
+  return <ActionSheet title={trip.name} actions={actions} onClose={onClose} />;
+}
+
+export function RiderMenu({
+  trip,
+  model,
+  rider,
+  onClose,
+}: MenuProps & { rider: Rider }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const callPhone = useCallPhone();
+  const actions = rider.contacts.flatMap(
+    ({ name, relationship, phone }): SheetAction[] =>
+      phone
+        ? [
+            {
+              title: t('common.call', { name }),
+              subtitle: [relationship, phone].filter(Boolean).join(' · '),
+              icon: 'call-outline',
+              onPress: () => callPhone(phone),
+            },
+          ]
+        : [],
+  );
+  actions.push({
+    title: t('dispatch.passenger.openProfile'),
+    icon: 'person-outline',
+    onPress: () =>
+      navigation.navigate('PassengerDetail', { passengerId: rider.id }),
+  });
+  if (trip.state === 'Scheduled') {
+    actions.push(
+      {
+        title: t('dispatch.passenger.move'),
+        icon: 'swap-horizontal',
+        onPress: () => model.setDialog({ kind: 'move', passenger: rider }),
+      },
+      {
+        title: t('dispatch.passenger.remove'),
+        icon: 'person-remove-outline',
+        isDestructive: true,
+        onPress: () => model.passengerChanges.removePassenger(rider),
+      },
+    );
+  }
+  if (trip.state === 'Cancelled' && rider.record.status === 'PickedUp') {
+    actions.push({
+      title: t('dispatch.closure.action'),
+      icon: 'checkmark-done',
+      onPress: () => model.setDialog({ kind: 'closure', passenger: rider }),
+    });
+  }
+  return (
+    <ActionSheet
+      title={rider.name}
+      subtitle={
+        rider.addedForDay ? t('dispatch.passenger.addedForDay') : undefined
+      }
+      actions={actions}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Trip } from '../../../../core/api.generated';
+import { SelectField, Sheet } from '../../../../shared/components';
+import { NoteForm } from '../../components/note-form.component';
+import type { Correction } from './trip-record.view-model';
+
+const WHOLE_TRIP = '';
+
+export function CorrectionSheet({
+  trip,
+  correction,
+}: {
+  trip: Trip;
+  correction: Correction;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('history.note.title')} onClose={correction.closeSheet}>
+      <SelectField
+        label={t('history.note.subject')}
+        options={[
+          { value: WHOLE_TRIP, label: t('history.note.wholeTrip') },
+          ...trip.passengers.map(({ id, name }) => ({
+            value: id,
+            label: name,
+          })),
+        ]}
+        value={correction.passengerId ?? WHOLE_TRIP}
+        onChange={value =>
+          correction.setPassengerId(value === WHOLE_TRIP ? undefined : value)
+        }
+      />
+      <NoteForm
+        label={t('history.note.text')}
+        hint={t('history.note.hint')}
+        submitLabel={t('history.note.save')}
+        initialText={correction.getText()}
+        onTextChange={correction.setText}
+        saveNote={correction.saveNote}
+      />
+    </Sheet>
+  );
+}
