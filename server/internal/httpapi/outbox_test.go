@@ -1,7 +1,6 @@
 package httpapi_test
 
 import (
-	"bytes"
 	"context"
 	"errors"
 	"log/slog"
@@ -39,12 +38,12 @@ func TestMailQueuedDuringSMTPOutageArrivesAfterwards(t *testing.T) {
 	t.Parallel()
 	f := startFollowedTrip(t, openapi.RouteTypeMorning)
 	smtpServer, deliverMail := startSMTPInstance(f)
-	smtpServer.IsDown.Store(true)
+	smtpServer.Stop()
 	f.ScanCard("pickup", f.Ben, nil).RequireSuccess()
 	deliverMail()
 	require.Empty(t, smtpServer.ListMessages(f.family.User.Email))
 
-	smtpServer.IsDown.Store(false)
+	smtpServer.Start()
 	f.Clock.Advance(time.Minute)
 	deliverMail()
 
@@ -129,7 +128,7 @@ func TestDeliveredMailIsNotSentAgain(t *testing.T) {
 
 func TestDeliveryFailureLogsNoAddress(t *testing.T) {
 	t.Parallel()
-	var log bytes.Buffer
+	var log apitest.LogBuffer
 	f := startFollowedTrip(t, openapi.RouteTypeMorning, func(options *application.Options) {
 		options.Log = slog.New(slog.NewTextHandler(&log, &slog.HandlerOptions{Level: slog.LevelWarn}))
 	})
