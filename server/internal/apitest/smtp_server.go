@@ -1,13 +1,17 @@
 package apitest
 
 import (
+	"crypto/tls"
 	"io"
+	"log"
 	"net"
 	"slices"
+	"strconv"
 	"sync"
 	"sync/atomic"
 	"testing"
 
+	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
 
@@ -17,32 +21,56 @@ import (
 // SMTPServer is a real SMTP server on loopback that records what it accepts.
 type SMTPServer struct {
 	Settings config.SMTP
-	// IsDown makes the server refuse every session.
-	IsDown atomic.Bool
 	// RejectedAddress, when set, is refused as a recipient.
 	RejectedAddress atomic.Value
+
+	t         testing.TB
+	tlsConfig *tls.Config
+	server    *smtp.Server
+	listener  net.Listener
 
 	mutex             sync.Mutex
 	messagesByAddress map[string][]string
 }
 
-// StartSMTPServer listens on a free port until the test ends.
+// StartSMTPServer listens on a free port until the test ends, without TLS or authentication.
 func StartSMTPServer(t testing.TB) *SMTPServer {
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	recorder := &SMTPServer{
-		Settings:          config.SMTP{Host: "127.0.0.1", Port: uint16(listener.Addr().(*net.TCPAddr).Port), From: "daylift@example.com", TLS: "none"},
-		messagesByAddress: map[string][]string{},
-	}
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		if recorder.IsDown.Load() {
-			return nil, &smtp.SMTPError{Code: 421, Message: "service not available"}
-		}
-		return &smtpSession{server: recorder}, nil
-	}))
-	go func() { _ = server.Serve(listener) }()
-	t.Cleanup(func() { _ = server.Close() })
+	return startSMTPServer(t, config.SMTP{TLS: "none"}, nil)
+}
+
+// StartSecureSMTPServer requires the credentials in its Settings, over TLS. tlsMode is a value of SMTP_TLS.
+func StartSecureSMTPServer(t testing.TB, tlsMode string, tlsConfig *tls.Config) *SMTPServer {
+	return startSMTPServer(t, config.SMTP{TLS: tlsMode, Username: "daylift", Password: "a test password"}, tlsConfig)
+}
+
+func startSMTPServer(t testing.TB, settings config.SMTP, tlsConfig *tls.Config) *SMTPServer {
+	settings.Host, settings.From = "127.0.0.1", "Daylift <daylift@example.com>"
+	recorder := &SMTPServer{Settings: settings, t: t, tlsConfig: tlsConfig, messagesByAddress: map[string][]string{}}
+	recorder.Start()
+	recorder.Settings.Port = uint16(recorder.listener.Addr().(*net.TCPAddr).Port)
+	t.Cleanup(recorder.Stop)
 	return recorder
+}
+
+// Start listens on the port of Settings, after Stop.
+func (s *SMTPServer) Start() {
+	listener, err := new(net.ListenConfig).Listen(s.t.Context(), "tcp", net.JoinHostPort(s.Settings.Host, strconv.Itoa(int(s.Settings.Port))))
+	require.NoError(s.t, err)
+	if s.Settings.TLS == "tls" {
+		listener = tls.NewListener(listener, s.tlsConfig)
+	}
+	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{server: s}, nil }))
+	server.TLSConfig = s.tlsConfig
+	// A killed client resets its connections, which is no failure of a test.
+	server.ErrorLog = log.New(io.Discard, "", 0)
+	s.server, s.listener = server, listener
+	go func() { _ = server.Serve(listener) }()
+}
+
+// Stop closes the port and every connection.
+func (s *SMTPServer) Stop() {
+	// Close misses the listener when the goroutine of Start has not registered it yet.
+	_, _ = s.server.Close(), s.listener.Close()
 }
 
 // ListMessages returns the raw messages accepted for address, oldest first.
@@ -53,13 +81,27 @@ func (s *SMTPServer) ListMessages(address string) []string {
 }
 
 type smtpSession struct {
-	server    *SMTPServer
-	recipient string
+	server                        *SMTPServer
+	username, password, recipient string
 }
 
-func (*smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
-func (*smtpSession) Reset()                               {}
-func (*smtpSession) Logout() error                        { return nil }
+func (*smtpSession) Reset()                   {}
+func (*smtpSession) Logout() error            { return nil }
+func (*smtpSession) AuthMechanisms() []string { return []string{sasl.Plain} }
+
+func (s *smtpSession) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, username, password string) error {
+		s.username, s.password = username, password
+		return nil
+	}), nil
+}
+
+func (s *smtpSession) Mail(string, *smtp.MailOptions) error {
+	if s.username != s.server.Settings.Username || s.password != s.server.Settings.Password {
+		return smtp.ErrAuthRequired
+	}
+	return nil
+}
 
 func (s *smtpSession) Rcpt(address string, _ *smtp.RcptOptions) error {
 	if s.server.RejectedAddress.Load() == address {

@@ -1,20 +1,23 @@
 package mail_test
 
 import (
-	"bytes"
 	"io"
 	"mime"
 	"mime/multipart"
 	netmail "net/mail"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"daylift/server/internal/apitest"
 	"daylift/server/internal/config"
 	"daylift/server/internal/domain"
 	"daylift/server/internal/mail"
 )
+
+const recipient = "ana@example.com"
 
 type receivedMail struct {
 	header     netmail.Header
@@ -28,11 +31,11 @@ func sendMail(t *testing.T, settings config.SMTP, outgoing domain.Mail) error {
 }
 
 func sendAndReceive(t *testing.T, outgoing domain.Mail) receivedMail {
-	settings, messages := startSMTPServer(t)
-	outgoing.To = "ana@example.com"
-	require.NoError(t, sendMail(t, settings, outgoing))
+	server := apitest.StartSMTPServer(t)
+	outgoing.To = recipient
+	require.NoError(t, sendMail(t, server.Settings, outgoing))
 
-	message, err := netmail.ReadMessage(bytes.NewReader(<-messages))
+	message, err := netmail.ReadMessage(strings.NewReader(server.ListMessages(recipient)[0]))
 	require.NoError(t, err)
 	_, parameters, err := mime.ParseMediaType(message.Header.Get("Content-Type"))
 	require.NoError(t, err)
@@ -76,15 +79,7 @@ func TestMarkupInTextIsEscapedInHTML(t *testing.T) {
 }
 
 func TestLineBreakInRecipientIsRefused(t *testing.T) {
-	settings, _ := startSMTPServer(t)
+	settings := apitest.StartSMTPServer(t).Settings
 
 	assert.Error(t, sendMail(t, settings, domain.Mail{To: "ana@example.com\r\nBcc: other@example.com"}))
-}
-
-func TestStartTLSNeverFallsBackToClearText(t *testing.T) {
-	settings, messages := startSMTPServer(t)
-	settings.TLS = "starttls"
-
-	require.ErrorContains(t, sendMail(t, settings, domain.Mail{To: "ana@example.com"}), "STARTTLS")
-	assert.Empty(t, messages)
 }
