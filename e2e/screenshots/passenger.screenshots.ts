@@ -232,9 +232,11 @@ test('a passenger who is deleted elsewhere', async ({
   t,
 }) => {
   const passenger = await organisation.createPassenger();
-  await screens.openDetail(passenger);
-
+  await screens.openList();
+  await expect(screens.getRow(passenger.name)).toBeVisible();
   await organisation.api.DELETE('/passengers/{id}', withId(passenger.id));
+
+  await screens.getRow(passenger.name).click();
 
   await expect(
     screens.getText(t('passenger.detail.missingTitle')),
