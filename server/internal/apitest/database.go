@@ -16,13 +16,14 @@ import (
 	"daylift/server/internal/database"
 )
 
-const defaultPostgresURL = "postgres://postgres@127.0.0.1:5432/postgres?sslmode=disable"
+// DefaultPostgresURL applies when POSTGRES_URL is not set.
+const DefaultPostgresURL = "postgres://postgres@127.0.0.1:5432/postgres?sslmode=disable"
 
 // CreateDatabase returns the URL of a migrated, empty database that is dropped when the test passes.
 // POSTGRES_URL names the server, with a role that may create databases and roles.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
-	address, err := url.Parse(cmp.Or(os.Getenv("POSTGRES_URL"), defaultPostgresURL))
+	address, err := url.Parse(cmp.Or(os.Getenv("POSTGRES_URL"), DefaultPostgresURL))
 	require.NoError(t, err)
 	password, _ := address.User.Password()
 	return pgtestdb.Custom(t, pgtestdb.Config{
