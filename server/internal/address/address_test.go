@@ -54,3 +54,9 @@ func TestRankStreetsFindsWordAfterAnySingleEdit(t *testing.T) {
 		}
 	})
 }
+
+func TestRankStreetsKeepsTheBestWithinTheLimit(t *testing.T) {
+	actual := address.RankStreets("main", []string{"maid st", "maine st", "main st", "mainly st", "main rd"}, 3)
+
+	assert.Equal(t, []address.StreetMatch{{Street: "main rd"}, {Street: "main st"}, {Street: "maine st", Cost: 1}}, actual)
+}

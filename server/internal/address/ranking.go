@@ -33,16 +33,24 @@ func RankStreets(query string, streets []string, limit int) []StreetMatch {
 			cost += getStreetCost(queryWords[index], index, street, costCaches[index])
 		}
 		if cost < mismatchCost {
-			matches = append(matches, StreetMatch{Street: street, Cost: cost})
+			matches = insertMatch(matches, StreetMatch{Street: street, Cost: cost}, limit)
 		}
 	}
-	slices.SortFunc(matches, func(left, right StreetMatch) int {
-		if left.Cost != right.Cost {
-			return left.Cost - right.Cost
-		}
-		return cmp.Compare(left.Street, right.Street)
-	})
+	return matches
+}
+
+// insertMatch keeps matches sorted and at most limit long. A town's name matches every street, and sorting them all is slow.
+func insertMatch(matches []StreetMatch, match StreetMatch, limit int) []StreetMatch {
+	if len(matches) == limit && compareMatches(match, matches[limit-1]) >= 0 {
+		return matches
+	}
+	index, _ := slices.BinarySearchFunc(matches, match, compareMatches)
+	matches = slices.Insert(matches, index, match)
 	return matches[:min(len(matches), limit)]
+}
+
+func compareMatches(left, right StreetMatch) int {
+	return cmp.Or(left.Cost-right.Cost, strings.Compare(left.Street, right.Street))
 }
 
 // getStreetCost returns the cost of the word of street that fits queryWord best. A word at another
@@ -62,6 +70,10 @@ func getStreetCost(queryWord string, queryIndex int, street string, costByWord m
 			cost++
 		}
 		bestCost = min(bestCost, cost)
+		// Past queryIndex every word costs at least one more than an exact match.
+		if wordIndex >= queryIndex && bestCost <= exactCost+1 {
+			break
+		}
 		wordIndex++
 	}
 	return bestCost
