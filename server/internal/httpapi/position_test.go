@@ -1,10 +1,12 @@
 package httpapi_test
 
 import (
+	"encoding/json"
 	"net/http"
 	"testing"
 	"time"
 
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"daylift/server/internal/apitest"
@@ -85,4 +87,14 @@ func TestCleanupDeletesOnlyThePositionsOfClosedTrips(t *testing.T) {
 func countPositions(t *testing.T, fixture apitest.TripFixture) (rowCount int) {
 	require.NoError(t, fixture.Server.OpenDatabase().Raw("SELECT count(*) FROM driver_positions").Scan(&rowCount).Error)
 	return rowCount
+}
+
+func TestPositionIgnoresAFieldNameInAnotherCase(t *testing.T) {
+	t.Parallel()
+	fixture := apitest.StartServer(t).CreateStartedTrip("morning")
+	body := json.RawMessage(`{"lat": 42.37, "lng": -71.1, "at": "2027-01-11T12:30:00Z", "LAT": 999}`)
+
+	fixture.Driver.Post(fixture.BuildPath("/position"), body).RequireSuccess()
+
+	assert.InDelta(t, 42.37, fixture.GetTrip().Position.Lat, 0)
 }

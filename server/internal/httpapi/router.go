@@ -27,6 +27,11 @@ type Dependencies struct {
 	TrustedProxies []string
 }
 
+func init() {
+	// validateRequest has checked each body, and the generated types have no binding tags.
+	gin.DisableBindValidation()
+}
+
 // handlers implements the generated server interface.
 type handlers struct {
 	service *service.Service

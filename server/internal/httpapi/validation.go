@@ -16,7 +16,8 @@ import (
 
 const maxJSONBytes = 1 << 20
 
-// validateRequest checks parameters and JSON bodies against the OpenAPI file.
+// validateRequest checks parameters and JSON bodies against the OpenAPI file. The handler binds
+// the validated value: decoding the body again would also accept an unchecked "LAT" for "lat".
 func validateRequest(operations operationIndex) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		if err := checkRequest(c, operations.getRoute(c)); err != nil {
@@ -48,6 +49,7 @@ func checkRequest(c *gin.Context, route *routers.Route) error {
 		Options: &openapi3filter.Options{
 			ExcludeRequestBody:      !isJSON,
 			SkipSettingDefaults:     true,
+			KeepValidatedValue:      true,
 			SchemaValidationOptions: schemaOptions,
 		},
 	})
