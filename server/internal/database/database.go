@@ -4,6 +4,7 @@ package database
 import (
 	"fmt"
 
+	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -12,7 +13,8 @@ import (
 // Open connects to the database at url. connectionCount is both the open and the idle
 // limit, so that a burst of requests does not open and close connections.
 func Open(url string, connectionCount int) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(url), &gorm.Config{
+	dialector := postgres.New(postgres.Config{DSN: url, OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(registerUUIDEncoding)}})
+	db, err := gorm.Open(dialector, &gorm.Config{
 		SkipDefaultTransaction: true,
 		// GORM logs the parameters of a failed or slow query, which are personal data. Callers log the errors.
 		Logger: logger.Discard,

@@ -4,6 +4,8 @@ import (
 	"database/sql/driver"
 	"encoding/json"
 	"fmt"
+
+	gojson "github.com/goccy/go-json"
 )
 
 // List is a slice stored in a jsonb column. A nil List is stored as an empty array.
@@ -17,7 +19,8 @@ func (l *List[T]) Scan(value any) error {
 		return fmt.Errorf("scan List: expected []byte, received %T", value)
 	}
 	*l = nil
-	return json.Unmarshal(content, l)
+	// Decoding stops is the largest cost of a list of trips, and go-json takes a quarter of encoding/json's time.
+	return gojson.Unmarshal(content, l)
 }
 
 // Value implements driver.Valuer.

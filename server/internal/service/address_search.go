@@ -26,7 +26,7 @@ func (s *Service) SearchAddresses(ctx context.Context, caller domain.Principal, 
 	// One value is read several times faster than one row for each street.
 	var streetLines string
 	err := scopeToOrganisation(s.db(ctx), caller.OrgID).Table("streets").
-		Select(`coalesce(string_agg(street, E'\n'), '')`).Scan(&streetLines).Error
+		Select(`coalesce(string_agg(street, E'\n'), '')`).Find(&streetLines).Error
 	if err != nil {
 		return nil, err
 	}
@@ -61,6 +61,6 @@ func findAddresses(db *gorm.DB, orgID uuid.UUID, streets []string, key address.K
 			"orgID":   orgID,
 			"number":  key.HouseNumber,
 			"limit":   maxAddressResults,
-		}).Scan(&places).Error
+		}).Find(&places).Error
 	return places, err
 }

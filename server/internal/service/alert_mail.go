@@ -53,7 +53,7 @@ func listTripsWithMailedAlerts(db *gorm.DB, now time.Time) ([]domain.Trip, error
 				AND (handover_failed_at IS NOT NULL OR @now > pickup_at + make_interval(mins => max_ride_minutes)))`,
 		sql.Named("firstDate", today.AddDays(-1)), sql.Named("lastDate", today.AddDays(1)), sql.Named("now", now),
 		sql.Named("earliestStart", now.Add(-maxNotStartedMailAge)), sql.Named("latestStart", now.Add(-domain.NotStartedThreshold)),
-	).Scan(&trips).Error
+	).Find(&trips).Error
 	return trips, err
 }
 

@@ -74,7 +74,7 @@ func listBoardTrips(db *gorm.DB, caller domain.Principal, date domain.Date) ([]d
 		))
 		ORDER BY date, planned_start, name, id`,
 		map[string]any{"orgID": caller.OrgID, "date": date, "dayStart": getMidnight(date), "dayEnd": getMidnight(date.AddDays(1))},
-	).Scan(&trips).Error
+	).Find(&trips).Error
 	return trips, err
 }
 
@@ -85,6 +85,6 @@ func loadSetupProgress(db *gorm.DB, orgID uuid.UUID) (SetupProgress, error) {
 			EXISTS (SELECT FROM passengers WHERE org_id = @orgID AND active) AS has_passenger,
 			EXISTS (SELECT FROM routes WHERE org_id = @orgID) AS has_route,
 			EXISTS (SELECT FROM trips WHERE org_id = @orgID) AS has_trip`,
-		map[string]any{"orgID": orgID}).Scan(&progress).Error
+		map[string]any{"orgID": orgID}).Find(&progress).Error
 	return progress, err
 }

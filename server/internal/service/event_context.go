@@ -73,7 +73,7 @@ func loadPassengerContext(tx *gorm.DB, trip domain.Trip, passengerID uuid.UUID) 
 		LEFT JOIN passenger_trip_statuses AS statuses
 			ON statuses.org_id = passengers.org_id AND statuses.trip_id = ? AND statuses.passenger_id = passengers.id
 		WHERE passengers.org_id = ? AND passengers.id = ?`,
-		trip.ID, trip.OrgID, passengerID).Scan(&row)
+		trip.ID, trip.OrgID, passengerID).Find(&row)
 	if result.Error != nil {
 		return domain.EventContext{}, result.Error
 	}

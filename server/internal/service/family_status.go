@@ -50,6 +50,7 @@ type familyRideRow struct {
 
 // familyRidesSQL includes an earlier day's ride while the passenger is on board, and yesterday's
 // while it runs past midnight. A trip that the driver merely forgot to end says nothing about today.
+// The array of current trips keeps PostgreSQL from reading the passenger's whole history.
 const familyRidesSQL = `
 	SELECT statuses.*, trips.type, trips.date, trips.planned_start, trips.state, trips.stop_snapshot,
 		users.display_name AS driver_name,
@@ -59,7 +60,10 @@ const familyRidesSQL = `
 	JOIN users ON users.org_id = trips.org_id AND users.id = trips.driver_id
 	LEFT JOIN driver_positions positions ON positions.org_id = trips.org_id AND positions.trip_id = trips.id
 	WHERE trips.org_id = @orgID AND statuses.passenger_id = ANY (@passengerIDs)
-		AND (trips.date BETWEEN @yesterday AND @lastDate OR trips.is_open)
+		AND statuses.trip_id = ANY (ARRAY(
+			SELECT id FROM trips WHERE org_id = @orgID AND date BETWEEN @yesterday AND @lastDate
+			UNION SELECT id FROM trips WHERE org_id = @orgID AND is_open
+		))
 		AND (trips.date >= @today OR statuses.status = 'PickedUp' OR statuses.dropoff_at >= @midnight
 			OR (trips.date = @yesterday AND trips.state = 'InProgress' AND statuses.status = 'Pending'))
 	ORDER BY trips.date, trips.planned_start, trips.id`
@@ -90,7 +94,7 @@ func (s *Service) GetFamilyStatus(ctx context.Context, caller domain.Principal) 
 	err = db.Raw(familyRidesSQL, map[string]any{
 		"orgID": caller.OrgID, "passengerIDs": idArray(passengerIDs), "midnight": today.At("00:00", caller.Location),
 		"yesterday": today.AddDays(-1), "today": today, "lastDate": today.AddDays(upcomingDayCount),
-	}).Scan(&rows).Error
+	}).Find(&rows).Error
 	for _, row := range rows {
 		passenger, ride := passengersByID[row.PassengerID], toFamilyRide(row, caller.Location, s.now())
 		if row.Date > today {

@@ -42,7 +42,7 @@ func (s *Service) createNotices(tx *gorm.DB, trip domain.Trip, content domain.No
 		"passengerID": content.PassengerID, "kind": content.Kind, "at": content.At,
 		"dropoffPlace": content.DropoffPlace, "dropoffLocation": content.DropoffLocation,
 		"receivedBy": content.ReceivedBy, "delayMinutes": content.DelayMinutes,
-	}).Scan(&notices).Error
+	}).Find(&notices).Error
 	if err != nil {
 		return nil, fmt.Errorf("create %s notices for trip %s: %w", content.Kind, trip.ID, err)
 	}

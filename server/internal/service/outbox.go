@@ -53,7 +53,7 @@ func (s *Service) claimDueEntries(ctx context.Context) ([]domain.OutboxEntry, er
 			UPDATE outbox_entries SET due_at = ?, attempt_count = attempt_count + 1
 			WHERE id = ANY (ARRAY(SELECT id FROM due)) RETURNING *
 		)
-		SELECT * FROM claimed ORDER BY id`, now, outboxBatchSize, now.Add(outboxLease)).Scan(&entries).Error
+		SELECT * FROM claimed ORDER BY id`, now, outboxBatchSize, now.Add(outboxLease)).Find(&entries).Error
 	return entries, err
 }
 

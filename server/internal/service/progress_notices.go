@@ -69,7 +69,7 @@ func (s *Service) loadTrackedTrips(ctx context.Context, orgID uuid.UUID) (map[uu
 			positions.stop_etas AS position_stop_etas, positions.received_at AS position_received_at
 		FROM driver_positions positions
 		JOIN trips ON trips.org_id = positions.org_id AND trips.id = positions.trip_id
-		WHERE positions.org_id = ? AND trips.state = 'InProgress'`, orgID).Scan(&trips).Error
+		WHERE positions.org_id = ? AND trips.state = 'InProgress'`, orgID).Find(&trips).Error
 	return indexByID(trips, func(trip trackedTripRow) uuid.UUID { return trip.ID }), err
 }
 
@@ -86,6 +86,6 @@ func (s *Service) loadFollowedPassengers(ctx context.Context, orgID uuid.UUID) (
 		JOIN passenger_trip_statuses statuses ON statuses.org_id = positions.org_id AND statuses.trip_id = positions.trip_id
 		WHERE positions.org_id = ? AND statuses.status IN ('Pending', 'PickedUp')
 			AND EXISTS (SELECT FROM family_links WHERE org_id = statuses.org_id AND passenger_id = statuses.passenger_id)`,
-		orgID).Scan(&passengers).Error
+		orgID).Find(&passengers).Error
 	return passengers, err
 }

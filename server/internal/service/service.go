@@ -2,6 +2,9 @@
 //
 // A public method takes the caller, opens at most one transaction, and
 // publishes live updates only after the commit.
+//
+// Frequent queries end in Find, also after Raw: Scan formats the statement
+// with its parameters for GORM's logger even when that discards it.
 package service
 
 import (

@@ -46,7 +46,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (domain.Princi
 		JOIN users ON users.org_id = sessions.org_id AND users.id = sessions.user_id
 		JOIN organisations ON organisations.id = sessions.org_id
 		WHERE sessions.org_id = ? AND sessions.id = ? AND sessions.expires_at > ? AND users.active`,
-		claims.OrgID, claims.SessionID, now).Scan(&session)
+		claims.OrgID, claims.SessionID, now).Find(&session)
 	if result.Error != nil {
 		return domain.Principal{}, result.Error
 	}

@@ -37,6 +37,6 @@ func (s *Service) ListTripConflicts(ctx context.Context, caller domain.Principal
 	if err := scopeToOrganisation(db, caller.OrgID).Order("planned_start, id").Find(&trips, "date = ?", candidate.Date).Error; err != nil {
 		return nil, err
 	}
-	others, err := s.loadTripSummaries(db, caller, trips)
+	others, err := s.loadTripSummaries(db, caller, trips, allStatusColumns)
 	return domain.ListConflicts(candidate, passengerByID, others), err
 }

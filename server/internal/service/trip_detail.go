@@ -41,7 +41,7 @@ func (s *Service) GetTrip(ctx context.Context, caller domain.Principal, tripID u
 // drops a queued event whose clientId is recorded, so the statuses must include that event.
 func (s *Service) loadTripDetail(tx *gorm.DB, caller domain.Principal, trip domain.Trip) (domain.TripDetail, error) {
 	detail := domain.TripDetail{FetchedAt: s.now()}
-	summaries, err := s.loadTripSummaries(tx, caller, []domain.Trip{trip})
+	summaries, err := s.loadTripSummaries(tx, caller, []domain.Trip{trip}, allStatusColumns)
 	if err != nil {
 		return detail, err
 	}
@@ -107,6 +107,6 @@ func listMissedMorningPassengerIDs(tx *gorm.DB, trip domain.Trip) ([]uuid.UUID, 
 		WHERE trips.org_id = ? AND trips.date = ? AND trips.type = 'morning'
 		GROUP BY statuses.passenger_id
 		HAVING bool_and(statuses.status = 'Absent' OR (statuses.status = 'Pending' AND trips.state IN ('Completed', 'Cancelled')))`,
-		trip.OrgID, trip.Date).Scan(&passengerIDs).Error
+		trip.OrgID, trip.Date).Find(&passengerIDs).Error
 	return passengerIDs, err
 }

@@ -11,7 +11,7 @@ import (
 
 // loadTripRecords reads the progress of trips, in their order, with a constant number of queries.
 func (s *Service) loadTripRecords(db *gorm.DB, caller domain.Principal, trips []domain.Trip) ([]domain.TripRecords, error) {
-	summaries, err := s.loadTripSummaries(db, caller, trips)
+	summaries, err := s.loadTripSummaries(db, caller, trips, boardStatusColumns)
 	if err != nil {
 		return nil, err
 	}
@@ -27,7 +27,7 @@ func (s *Service) loadTripRecords(db *gorm.DB, caller domain.Principal, trips []
 		TripID     uuid.UUID
 		ReceivedAt time.Time
 	}
-	if err := events.Select("trip_id, max(received_at) AS received_at").Group("trip_id").Scan(&lastEvents).Error; err != nil {
+	if err := events.Select("trip_id, max(received_at) AS received_at").Group("trip_id").Find(&lastEvents).Error; err != nil {
 		return nil, err
 	}
 	for _, event := range lastEvents {

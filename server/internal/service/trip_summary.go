@@ -10,6 +10,13 @@ import (
 	"daylift/server/internal/domain"
 )
 
+// The columns of passenger_trip_statuses that each view needs. A list reads hundreds of rows, and pays for each column.
+const (
+	countedStatusColumns = "trip_id, passenger_id, status, handover_failed_at"
+	boardStatusColumns   = countedStatusColumns + ", pickup_at, dropoff_place, absent_at, absent_reason"
+	allStatusColumns     = "*"
+)
+
 // ListTrips returns one page of trips, latest date first and then by planned start. A driver gets only their own.
 func (s *Service) ListTrips(ctx context.Context, caller domain.Principal, filter domain.TripFilter, request domain.PageRequest) (domain.Page[domain.TripSummary], error) {
 	query := filterTrips(s.db(ctx), caller, filter).Order("date DESC, planned_start, id")
@@ -17,29 +24,34 @@ func (s *Service) ListTrips(ctx context.Context, caller domain.Principal, filter
 	if err != nil {
 		return domain.Page[domain.TripSummary]{}, err
 	}
-	summaries, err := s.loadTripSummaries(s.db(ctx), caller, page.Items)
+	summaries, err := s.loadTripSummaries(s.db(ctx), caller, page.Items, countedStatusColumns)
 	return domain.Page[domain.TripSummary]{Items: summaries, NextCursor: page.NextCursor}, err
 }
 
 func filterTrips(db *gorm.DB, caller domain.Principal, filter domain.TripFilter) *gorm.DB {
-	selection := db.Where("TRUE")
+	query := filterTripsByPerson(db, caller, filter)
 	if filter.Date != nil {
-		selection = selection.Where("date = ?", *filter.Date)
+		query = query.Where("date = ?", *filter.Date)
 	}
 	if filter.StartDate != nil {
-		selection = selection.Where("date >= ?", *filter.StartDate)
+		query = query.Where("date >= ?", *filter.StartDate)
 	}
 	if filter.EndDate != nil {
-		selection = selection.Where("date <= ?", *filter.EndDate)
+		query = query.Where("date <= ?", *filter.EndDate)
 	}
 	if filter.State != nil {
-		selection = selection.Where("state = ?", *filter.State)
+		query = query.Where("state = ?", *filter.State)
 	}
-	if filter.IncludeOpen {
-		selection = selection.Or("is_open")
+	if !filter.IncludeOpen {
+		return query
 	}
+	// With UNION each part uses its index. With OR, PostgreSQL reads the driver's whole history.
+	openTrips := filterTripsByPerson(db, caller, filter).Where("is_open")
+	return scopeToOrganisation(db, caller.OrgID).Where("id = ANY(ARRAY(? UNION ?))", query.Select("id"), openTrips.Select("id"))
+}
 
-	query := scopeToOrganisation(db, caller.OrgID).Where(selection)
+func filterTripsByPerson(db *gorm.DB, caller domain.Principal, filter domain.TripFilter) *gorm.DB {
+	query := scopeToOrganisation(db, caller.OrgID).Model(&domain.Trip{})
 	if caller.Role == domain.RoleDriver {
 		query = query.Where("driver_id = ?", caller.UserID)
 	}
@@ -63,7 +75,8 @@ func filterTripsAfterKey(query *gorm.DB, key pageKey) *gorm.DB {
 }
 
 // loadTripSummaries returns the summaries of trips, in their order, with at most four queries.
-func (s *Service) loadTripSummaries(db *gorm.DB, caller domain.Principal, trips []domain.Trip) ([]domain.TripSummary, error) {
+// Their statuses hold only statusColumns.
+func (s *Service) loadTripSummaries(db *gorm.DB, caller domain.Principal, trips []domain.Trip, statusColumns string) ([]domain.TripSummary, error) {
 	summaries := make([]domain.TripSummary, len(trips))
 	if len(trips) == 0 {
 		return summaries, nil
@@ -88,7 +101,9 @@ func (s *Service) loadTripSummaries(db *gorm.DB, caller domain.Principal, trips 
 	}
 
 	var statuses []domain.PassengerTripStatus
-	if err := scopeToOrganisation(db, caller.OrgID).Order("trip_id, passenger_id").Find(&statuses, matchAnyID("trip_id", tripIDs)).Error; err != nil {
+	err = scopeToOrganisation(db, caller.OrgID).Select(statusColumns).Order("trip_id, passenger_id").
+		Find(&statuses, matchAnyID("trip_id", tripIDs)).Error
+	if err != nil {
 		return nil, err
 	}
 	for _, status := range statuses {

@@ -47,7 +47,7 @@ CREATE UNIQUE INDEX trips_one_per_schedule_date ON trips (org_id, schedule_date,
 CREATE INDEX ON trips (org_id, date DESC, planned_start, id);
 CREATE INDEX ON trips (org_id, driver_id, date);
 CREATE INDEX ON trips (org_id, route_id, date);
-CREATE INDEX ON trips (org_id) WHERE is_open;
+CREATE INDEX ON trips (org_id, driver_id) WHERE is_open;
 
 CREATE TABLE passenger_trip_statuses (
     org_id                uuid NOT NULL,
@@ -71,4 +71,5 @@ CREATE TABLE passenger_trip_statuses (
     FOREIGN KEY (org_id, trip_id) REFERENCES trips ON DELETE CASCADE,
     FOREIGN KEY (org_id, passenger_id) REFERENCES passengers
 );
-CREATE INDEX ON passenger_trip_statuses (org_id, passenger_id);
+-- The planner also uses this index to find one status. Without trip_id that reads the passenger's whole history.
+CREATE INDEX ON passenger_trip_statuses (org_id, passenger_id, trip_id);

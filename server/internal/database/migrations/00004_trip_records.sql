@@ -27,6 +27,7 @@ CREATE TABLE verification_events (
     FOREIGN KEY (org_id, driver_id) REFERENCES users
 );
 CREATE INDEX ON verification_events (org_id, trip_id, at);
+CREATE INDEX ON verification_events (org_id, trip_id) WHERE flags <> '[]' OR refusal_code IS NOT NULL;
 CREATE INDEX ON verification_events (org_id, received_at) WHERE refusal_code IS NOT NULL;
 
 CREATE TABLE driver_positions (
