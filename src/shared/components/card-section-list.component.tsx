@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   header: { paddingTop: spacing.lg },
   title: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   separated: { paddingTop: spacing.md },
-  placeholder: { flexGrow: 1 },
+  placeholder: { flexGrow: 1, paddingTop: spacing.md },
 });

@@ -11,7 +11,7 @@ import {
 } from '../../../shared/components';
 import { getFirstName } from '../../../shared/domain/person-name';
 import { useFormatter } from '../../../shared/hooks';
-import { createUseStyles, radii } from '../../../shared/theme';
+import { type ColorName, createUseStyles, radii } from '../../../shared/theme';
 import { getVehicleStatus, type TrackedTrip } from '../domain/vehicle-status';
 
 type Vehicle = TrackedTrip & Pick<TripSummary, 'id' | 'state' | 'driverName'>;
@@ -71,39 +71,49 @@ export function useVehicleMarkers(trips: Vehicle[], now: number): MapMarker[] {
       return [];
     }
     const age = formatAge(trip.position.at, now);
-    const label = `${getFirstName(trip.driverName)} · ${age}`;
+    const name = getFirstName(trip.driverName);
     const status = getVehicleStatus(trip, now);
     const color =
       status === 'late' || status === 'outdated' ? 'warning' : 'primary';
     return {
-      key: [trip.id, color, label].join(),
+      key: [trip.id, color, name, age].join(),
       coordinates: trip.position,
       accessibilityLabel: `${trip.driverName} · ${age}`,
       icon: (
         <View style={styles.vehicle}>
+          <MarkerLabel text={name} color={color} />
           <Marker content="bus" color={color} size={36} />
-          <AppText
-            variant="label"
-            color={color}
-            allowFontScaling={false}
-            numberOfLines={1}
-            style={styles.label}
-          >
-            {label}
-          </AppText>
+          <MarkerLabel text={age} color={color} />
         </View>
       ),
     };
   });
 }
 
-const LABEL_HEIGHT = 18;
+function MarkerLabel({
+  text,
+  color,
+}: {
+  text: string;
+  color: ColorName;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <AppText
+      variant="label"
+      color={color}
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={styles.label}
+    >
+      {text}
+    </AppText>
+  );
+}
 
 const useStyles = createUseStyles(colors => ({
-  // The padding balances the label, which keeps the circle centred on the position.
-  vehicle: { alignItems: 'center', paddingTop: LABEL_HEIGHT },
+  vehicle: { alignItems: 'center' },
   label: {
-    height: LABEL_HEIGHT,
     paddingHorizontal: 6,
     overflow: 'hidden',
     borderRadius: radii.round,

@@ -45,6 +45,21 @@ export function BoardList({
     </TripCard>
   );
 
+  const emptyState = (
+    <EmptyState
+      icon="bus"
+      title={t(
+        isToday ? 'dispatch.board.emptyToday' : 'dispatch.board.emptyDate',
+      )}
+      message={t('dispatch.board.emptyMessage')}
+      action={{
+        label: t('dispatch.board.planTrip'),
+        icon: 'add',
+        onPress: model.openTripForm,
+      }}
+    />
+  );
+
   const sections = [
     {
       title: t('dispatch.board.needsAttention'),
@@ -131,24 +146,8 @@ export function BoardList({
             )}
           </>
         }
-        footer={
-          !hasTripsOnDate && (
-            <EmptyState
-              icon="bus"
-              title={t(
-                isToday
-                  ? 'dispatch.board.emptyToday'
-                  : 'dispatch.board.emptyDate',
-              )}
-              message={t('dispatch.board.emptyMessage')}
-              action={{
-                label: t('dispatch.board.planTrip'),
-                icon: 'add',
-                onPress: model.openTripForm,
-              }}
-            />
-          )
-        }
+        placeholder={emptyState}
+        footer={!hasTripsOnDate && openTrips.length > 0 && emptyState}
       />
       {selectedAlert && (
         <AlertSheet

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { SetupProgress } from '../../../../core/api.generated';
 import {
   AppText,
@@ -11,6 +12,7 @@ import {
   Marker,
   ProgressBar,
 } from '../../../../shared/components';
+import { spacing } from '../../../../shared/theme';
 
 const STEPS: (keyof SetupProgress)[] = [
   'hasCentre',
@@ -42,7 +44,7 @@ export function SetupChecklist({
   };
   return (
     <>
-      <Column gap="sm">
+      <Column gap="sm" style={styles.heading}>
         <AppText role="heading" variant="title">
           {t('dispatch.setup.title')}
         </AppText>
@@ -82,3 +84,5 @@ export function SetupChecklist({
     </>
   );
 }
+
+const styles = StyleSheet.create({ heading: { paddingVertical: spacing.xs } });

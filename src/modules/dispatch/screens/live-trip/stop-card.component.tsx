@@ -40,8 +40,12 @@ export function StopCard({
   const styles = useStyles();
   const { formatTime } = useFormatter();
   const timezone = useTimezone();
-  const riders =
-    stop.stop.kind === 'centre' ? [] : listRiders(trip, stop.statuses);
+  // `stop.statuses` would leave out those whom a cancelled trip has not picked up.
+  const riders = listRiders(trip).filter(
+    ({ id, record }) =>
+      stop.stop.passengerIds.includes(id) &&
+      !!record.handoverFailedAt === stop.isDeferred,
+  );
   // A second visit shares its id with the first, and comes after it.
   const eta = etas
     .filter(({ stopId }) => stopId === stop.stop.id)
