@@ -39,7 +39,7 @@ type serverProcess struct {
 	executable string
 	settings   config.Config
 	smtp       *apitest.SMTPServer
-	// output receives the log. With nil it is discarded.
+	// output receives the log.
 	output  io.Writer
 	command *exec.Cmd
 }
