@@ -21,6 +21,11 @@ export default defineConfig<HarnessOptions>({
   projects: [
     { name: 'contract', testDir: 'dev/contract', testMatch: '*.spec.ts' },
     { name: 'e2e', testDir: 'e2e', testMatch: /\.(spec|test)\.ts$/ },
+    {
+      name: 'benchmark',
+      testDir: 'e2e/benchmarks',
+      testMatch: '*.benchmark.ts',
+    },
     ...screenshotProjects,
   ],
 });

@@ -5,6 +5,7 @@ import {
   listStopProgress,
   type StopProgress,
 } from './stop-progress';
+import { acceptsEvents } from './status-transition';
 
 /** The stop that the driver chose as the next, or has arrived at. It exists on the phone only. */
 export interface StopSelection {
@@ -33,6 +34,16 @@ export function getItinerary(trip: Trip, selection?: StopSelection): Itinerary {
     currentStop: arrivedStop ?? remainingStops[0],
     hasArrived: arrivedStop !== undefined,
   };
+}
+
+/** Returns undefined when a change made elsewhere has removed the stop or ended the trip. */
+export function findServableStop(
+  trip: Trip,
+  stopKey: string,
+): StopProgress | undefined {
+  return acceptsEvents(trip)
+    ? listStopProgress(trip).find(({ key }) => key === stopKey)
+    : undefined;
 }
 
 /** One-based. */

@@ -7,6 +7,7 @@ import type {
   PassengerTripStatus,
   RouteType,
   StopKind,
+  Trip,
 } from '../../core/api.generated';
 
 // The server implements the same rules. Both run its testdata/status-transitions.json.
@@ -17,6 +18,11 @@ const SOURCE_STATUSES: Record<EventAction, PassengerStatus[]> = {
   absent: ['Pending'],
   handoverFailed: ['PickedUp'],
 };
+
+/** A cancelled trip still takes its drop-offs, and the pickup of a passenger who was already boarding. */
+export function acceptsEvents({ state }: Trip): boolean {
+  return state === 'InProgress' || state === 'Cancelled';
+}
 
 export function canApplyEvent(
   status: PassengerStatus,

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TripPassenger } from '../../../core/api.generated';
 import { ActionSheet, IconButton } from '../../../shared/components';
-import { useCallPhone } from '../../../shared/hooks';
+import { useCallActions } from '../hooks/use-call-actions.hook';
 
 /** Dials the passenger's only contact, or offers their contacts. Renders nothing without a number. */
 export function CallButton({
@@ -11,38 +11,29 @@ export function CallButton({
   passenger: TripPassenger;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const callPhone = useCallPhone();
   const [isOpen, setIsOpen] = useState(false);
-  const contacts = passenger.contacts.flatMap(({ phone, ...contact }) =>
-    phone ? { ...contact, phone } : [],
-  );
-  const [firstContact] = contacts;
-  if (!firstContact) {
+  const calls = useCallActions()(passenger);
+  const [firstCall] = calls;
+  if (!firstCall) {
     return null;
   }
-  const hasChoice = contacts.length > 1;
-  const title = hasChoice
-    ? t('trip.callContact', { name: passenger.name })
-    : t('common.call', { name: firstContact.name });
+  const hasChoice = calls.length > 1;
   return (
     <>
       <IconButton
         icon="call"
         tone="primary"
-        label={title}
-        onPress={() =>
-          hasChoice ? setIsOpen(true) : callPhone(firstContact.phone)
+        label={
+          hasChoice
+            ? t('trip.callContact', { name: passenger.name })
+            : firstCall.title
         }
+        onPress={hasChoice ? () => setIsOpen(true) : firstCall.onPress}
       />
       {isOpen && (
         <ActionSheet
-          title={title}
-          actions={contacts.map(({ name, relationship, phone }) => ({
-            title: name,
-            subtitle: [relationship, phone].filter(Boolean).join(' · '),
-            icon: 'call',
-            onPress: () => callPhone(phone),
-          }))}
+          title={passenger.name}
+          actions={calls}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Trip } from '../../../core/api.generated';
 import {
   AppText,
-  AssistanceChip,
+  assistanceIcons,
   Avatar,
   Chip,
   Column,
@@ -32,56 +33,72 @@ export function RiderProfile({
   hasCareDetails,
   trailing = hasCareDetails && <CallButton passenger={rider} />,
 }: RiderProfileProps): ReactElement {
-  return (
-    <Row>
-      <Avatar name={rider.name} photoUrl={rider.photoUrl} size={60} />
-      <Column gap="xs" isFlexible>
-        <AppText variant="heading">{rider.name}</AppText>
-        {!!caption && (
-          <AppText variant="caption" color="textSecondary">
-            {caption}
-          </AppText>
-        )}
-        <Row gap="xs" isWrapping>
-          {hasStatus && <RiderStatusChip trip={trip} rider={rider} />}
-          {hasCareDetails && <CareChips trip={trip} rider={rider} />}
-        </Row>
-      </Column>
-      {trailing}
+  const { t } = useTranslation();
+  const careChips = hasCareDetails ? listCareChips(t, trip, rider) : [];
+  const careRow = careChips.length > 0 && (
+    <Row gap="xs" isWrapping>
+      {careChips.map(chip => (
+        <Chip key={chip.label} {...chip} />
+      ))}
     </Row>
+  );
+  return (
+    <Column gap="sm">
+      <Row>
+        <Avatar name={rider.name} photoUrl={rider.photoUrl} size={60} />
+        <Column gap="xs" isFlexible>
+          <AppText variant="heading">{rider.name}</AppText>
+          {!!caption && (
+            <AppText variant="caption" color="textSecondary">
+              {caption}
+            </AppText>
+          )}
+          {hasStatus ? (
+            <Row>
+              <RiderStatusChip trip={trip} rider={rider} />
+            </Row>
+          ) : (
+            careRow
+          )}
+        </Column>
+        {trailing}
+      </Row>
+      {hasStatus && careRow}
+    </Column>
   );
 }
 
-function CareChips({
-  trip,
-  rider,
-}: {
-  trip: Trip;
-  rider: Rider;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <>
-      {rider.assistance.map(assistance => (
-        <AssistanceChip key={assistance} assistance={assistance} />
-      ))}
-      {rider.handoverRequired && trip.type === 'afternoon' && (
-        <Chip icon="people" tone="primary" label={t('trip.rider.mustBeMet')} />
-      )}
-      {rider.addedForDay && (
-        <Chip
-          icon="add-circle"
-          tone="primary"
-          label={t('trip.rider.addedForDay')}
-        />
-      )}
-      {rider.missedMorningTrip && rider.record.status === 'Pending' && (
-        <Chip
-          icon="warning"
-          tone="warning"
-          label={t('trip.rider.missedMorningTrip')}
-        />
-      )}
-    </>
+function listCareChips(
+  t: TFunction,
+  trip: Trip,
+  rider: Rider,
+): ComponentProps<typeof Chip>[] {
+  const chips: ComponentProps<typeof Chip>[] = rider.assistance.map(
+    assistance => ({
+      icon: assistanceIcons[assistance],
+      label: t(`common.assistance.${assistance}`),
+    }),
   );
+  if (rider.handoverRequired && trip.type === 'afternoon') {
+    chips.push({
+      icon: 'people',
+      tone: 'primary',
+      label: t('trip.rider.mustBeMet'),
+    });
+  }
+  if (rider.addedForDay) {
+    chips.push({
+      icon: 'add-circle',
+      tone: 'primary',
+      label: t('trip.rider.addedForDay'),
+    });
+  }
+  if (rider.missedMorningTrip && rider.record.status === 'Pending') {
+    chips.push({
+      icon: 'warning',
+      tone: 'warning',
+      label: t('trip.rider.missedMorningTrip'),
+    });
+  }
+  return chips;
 }

@@ -1,5 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ComponentType, FunctionComponent, ReactElement } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import {
+  type ComponentType,
+  type FunctionComponent,
+  memo,
+  type ReactElement,
+  useDeferredValue,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Trip } from '../../../core/api.generated';
 import { EmptyState, Screen, ScrollBody } from '../../../shared/components';
@@ -10,9 +16,17 @@ import { selectTrip } from '../store/trip.selectors';
 export function withTrip<Params extends { tripId: string }>(
   TripScreen: ComponentType<{ trip: Trip; params: Params }>,
 ): FunctionComponent<{ route: { params: Params } }> {
+  const MemoisedScreen = memo(TripScreen);
   return function TripRoute({ route: { params } }) {
     const trip = useAppSelector(state => selectTrip(state, params.tripId));
-    return trip ? <TripScreen trip={trip} params={params} /> : <MissingTrip />;
+    // A covered screen, such as the map, catches up after the visible one has shown a scan's result.
+    const deferredTrip = useDeferredValue(trip);
+    const shownTrip = useIsFocused() ? trip : deferredTrip;
+    return shownTrip ? (
+      <MemoisedScreen trip={shownTrip} params={params} />
+    ) : (
+      <MissingTrip />
+    );
   };
 }
 

@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { EventCreation, Trip } from '../../../core/api.generated';
 import type { PositionFix } from '../../../platform/location';
 import {
+  acceptsEvents,
   findRefusal,
   getDropoffPlace,
 } from '../../../shared/domain/status-transition';
@@ -47,8 +48,7 @@ export function queueEvent(
 ): boolean {
   const trip = selectTrip(store.getState(), tripId);
   const rider = trip && findRider(trip, draft.passengerId);
-  // A cancelled trip still takes the event of a passenger who was boarding when the news came.
-  if (!rider || trip.state === 'Scheduled' || trip.state === 'Completed') {
+  if (!rider || !acceptsEvents(trip)) {
     return false;
   }
   const freshFix = getFreshFix(fix, Date.now());

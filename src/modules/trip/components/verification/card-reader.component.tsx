@@ -5,6 +5,7 @@ import { Banner, Viewfinder } from '../../../../shared/components';
 import type { CardMethod } from '../../domain/verification';
 import { NfcReader } from './nfc-reader.component';
 import type { CheckMethods } from './use-check-methods.hook';
+import { useViewfinderStyle } from './use-viewfinder-style.hook';
 
 interface CardReaderProps {
   methods: CheckMethods;
@@ -23,6 +24,7 @@ export function CardReader({
 }: CardReaderProps): ReactElement | null {
   const { t } = useTranslation();
   const { QrScanner } = usePlatform().camera;
+  const viewfinderStyle = useViewfinderStyle();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
@@ -49,12 +51,17 @@ export function CardReader({
     );
   }
   return (
-    <Viewfinder guide="card" isTorchOn={isTorchOn} onTorchChange={setIsTorchOn}>
+    <Viewfinder
+      guide="card"
+      isTorchOn={isTorchOn}
+      onTorchChange={setIsTorchOn}
+      style={viewfinderStyle}
+    >
       {methods.isCameraGranted && (
         <QrScanner
           isActive={isActive}
           isTorchOn={isTorchOn}
-          onCode={payload => void onCard('qr', payload)}
+          onCode={payload => onCard('qr', payload)}
           onError={() => {
             setHasCameraFailed(true);
             onCameraError?.();

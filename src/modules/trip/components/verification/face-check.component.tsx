@@ -9,6 +9,7 @@ import type { PhotoCameraHandle } from '../../../../platform/camera';
 import { usePlatform } from '../../../../platform/platform.context';
 import { Button, Viewfinder } from '../../../../shared/components';
 import { matchFace } from '../../trip.repository';
+import { useViewfinderStyle } from './use-viewfinder-style.hook';
 
 interface FaceCheckProps {
   passengerId: string;
@@ -31,6 +32,7 @@ export function FaceCheck({
   const api = useApi();
   const { camera, files } = usePlatform();
   const cameraRef = useRef<PhotoCameraHandle>(null);
+  const viewfinderStyle = useViewfinderStyle();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   const match = useMutation({
@@ -64,6 +66,7 @@ export function FaceCheck({
         guide="face"
         isTorchOn={isTorchOn}
         onTorchChange={setIsTorchOn}
+        style={viewfinderStyle}
       >
         {isCameraGranted && (
           <camera.PhotoCamera

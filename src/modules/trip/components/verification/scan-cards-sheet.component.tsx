@@ -125,8 +125,15 @@ function ContinuousScanner({
       </>
     );
   }
+  // The result is above the reader, which therefore stays in place as the sheet grows upwards.
   return (
     <>
+      {outcome?.kind === 'accepted' && (
+        <Acceptance passenger={outcome.rider} action={stop.action} />
+      )}
+      {outcome?.kind === 'rejected' && (
+        <Banner tone="danger" title={outcome.title} message={outcome.hint} />
+      )}
       {!stop.isFinal && (
         <>
           <MethodSelector
@@ -137,13 +144,7 @@ function ContinuousScanner({
           <CardReader methods={methods} isActive onCard={checkCard} />
         </>
       )}
-      {outcome?.kind === 'accepted' && (
-        <Acceptance passenger={outcome.rider} action={stop.action} />
-      )}
-      {outcome?.kind === 'rejected' && (
-        <Banner tone="danger" title={outcome.title} message={outcome.hint} />
-      )}
-      {!outcome && (
+      {!stop.isFinal && (
         <AppText color="textSecondary" isCentered>
           {t(
             methods.method ? 'verification.scanHint' : 'verification.noReader',

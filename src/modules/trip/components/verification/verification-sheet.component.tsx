@@ -140,8 +140,7 @@ function VerificationSteps({
           onMatch={model.checkFace}
           onUnavailable={model.reportFaceFault}
         >
-          {rejection ||
-            (obstacle && <Banner tone="warning" message={obstacle} />)}
+          {obstacle ? <Banner tone="warning" message={obstacle} /> : rejection}
         </FaceCheck>
       ) : (
         <>

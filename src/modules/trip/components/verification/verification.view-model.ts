@@ -164,7 +164,7 @@ export function useVerificationViewModel(
       }
     },
     submitOverride: reason =>
-      void acceptCheck(rider, {
+      acceptCheck(rider, {
         ...target,
         method: 'manual',
         result: 'success',

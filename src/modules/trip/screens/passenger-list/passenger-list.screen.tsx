@@ -22,6 +22,7 @@ import {
   filterByStatus,
   PASSENGER_STATUSES,
 } from '../../../../shared/domain/rider';
+import { useCallActions } from '../../hooks/use-call-actions.hook';
 import { useDescribeRecord } from '../../../../shared/hooks';
 import { useRefreshTrips } from '../../trip.queries';
 import { OtherLocationSheet } from './other-location-sheet.component';
@@ -33,6 +34,7 @@ import {
 export function PassengerListScreen({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const { describeLastEvent } = useDescribeRecord();
+  const listCallActions = useCallActions();
   const refreshTrips = useRefreshTrips();
   const {
     riders,
@@ -109,7 +111,10 @@ export function PassengerListScreen({ trip }: { trip: Trip }): ReactElement {
         <ActionSheet
           title={sheet.rider.name}
           subtitle={sheet.rider.driverNote}
-          actions={listActions(sheet.rider)}
+          actions={[
+            ...listActions(sheet.rider),
+            ...listCallActions(sheet.rider),
+          ]}
           onClose={closeSheet}
         />
       )}

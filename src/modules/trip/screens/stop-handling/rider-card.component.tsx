@@ -8,23 +8,24 @@ import {
   Card,
   Row,
 } from '../../../../shared/components';
+import { getFirstName } from '../../../../shared/domain/person-name';
 import {
   isFinalForAction,
   type StopAction,
   type StopProgress,
 } from '../../../../shared/domain/stop-progress';
+import { useConfirm, useDescribeRecord } from '../../../../shared/hooks';
 import { createUseStyles } from '../../../../shared/theme';
 import { RiderProfile } from '../../components/rider-profile.component';
 import type { Rider } from '../../../../shared/domain/rider';
-import { useDescribeRecord } from '../../../../shared/hooks';
+import { useRecorder } from '../../hooks/use-recorder.hook';
 import type { StopSheet } from './stop-handling.view-model';
 
 interface RiderCardProps {
   trip: Trip;
-  stop: StopProgress | undefined;
+  stop: StopProgress;
   rider: Rider;
   onOpenSheet: (sheet: StopSheet) => void;
-  onNobodyHome: () => void;
 }
 
 export function RiderCard({
@@ -32,13 +33,33 @@ export function RiderCard({
   stop,
   rider,
   onOpenSheet,
-  onNobodyHome,
 }: RiderCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const confirm = useConfirm();
+  const { recordEvent } = useRecorder(trip.id);
   const { describeLastEvent } = useDescribeRecord();
   const { status } = rider.record;
-  const isDone = !stop || isFinalForAction(status, stop.action);
+  const isDone = isFinalForAction(status, stop.action);
+
+  const confirmNobodyHome = async (): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: t('trip.stop.nobodyHome.question', { name: rider.name }),
+      message: t('trip.stop.nobodyHome.message', {
+        name: getFirstName(rider.name),
+      }),
+      confirmLabel: t('trip.stop.nobodyHome.confirm'),
+    });
+    if (isConfirmed) {
+      await recordEvent({
+        passengerId: rider.id,
+        stopId: stop.stop.id,
+        action: 'handoverFailed',
+        method: 'manual',
+        result: 'success',
+      });
+    }
+  };
 
   const createVerifyButton = (
     label: string,
@@ -56,9 +77,9 @@ export function RiderCard({
   });
 
   const listButtons = (): ButtonProps[] => {
-    const stopId = stop?.stop.id;
+    const stopId = stop.stop.id;
     // A pickup at a drop-off stop did not happen here, so it names no stop.
-    const pickupStopId = stop?.action === 'pickup' ? stopId : undefined;
+    const pickupStopId = stop.action === 'pickup' ? stopId : undefined;
     if (status === 'Pending') {
       return [
         {
@@ -112,7 +133,7 @@ export function RiderCard({
           {
             label: t('common.nobodyHome'),
             variant: 'outline',
-            onPress: onNobodyHome,
+            onPress: confirmNobodyHome,
           },
           verify,
         ];

@@ -1,19 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Trip } from '../../../../core/api.generated';
-import {
-  Button,
-  CardList,
-  EmptyState,
-  Screen,
-} from '../../../../shared/components';
+import { Button, Screen } from '../../../../shared/components';
 import { AbsenceSheet } from '../../components/absence-sheet.component';
 import { TripActions } from '../../components/trip-actions.component';
-import { TripBanners } from '../../components/trip-banners.component';
 import { ScanCardsSheet } from '../../components/verification/scan-cards-sheet.component';
 import { VerificationSheet } from '../../components/verification/verification-sheet.component';
 import { countDone, getStopName } from '../../../../shared/domain/itinerary';
-import { RiderCard } from './rider-card.component';
+import { RiderList } from './rider-list.component';
 import { useStopHandlingViewModel } from './stop-handling.view-model';
 
 interface StopHandlingProps {
@@ -27,12 +21,15 @@ export function StopHandlingScreen({
 }: StopHandlingProps): ReactElement {
   const { t } = useTranslation();
   const model = useStopHandlingViewModel(trip, params.stopKey);
-  const { stop, riders, sheet, setSheet, departureObstacle } = model;
+  const { stop, sheet, setSheet, departureObstacle } = model;
+  // The sheet shows a scan's result first, and the list behind it follows.
+  const deferredTrip = useDeferredValue(trip);
   const closeSheet = (): void => setSheet(undefined);
 
   const footer = (
     <>
-      {departureObstacle && (
+      {/* On a second visit the driver first says where the drop-off is: at home or at the centre. */}
+      {departureObstacle && !stop?.isDeferred && (
         <Button
           label={t('trip.stop.scanCards')}
           icon="scan"
@@ -52,38 +49,21 @@ export function StopHandlingScreen({
     <Screen
       title={stop ? getStopName(stop) : trip.name}
       subtitle={
-        stop && riders.length > 0
+        stop && stop.statuses.length > 0
           ? t('trip.stop.progress', {
               action: t(`common.action.${stop.action}`),
               doneCount: countDone(stop),
-              totalCount: riders.length,
+              totalCount: stop.statuses.length,
             })
           : undefined
       }
       actions={<TripActions trip={trip} />}
       footer={footer}
     >
-      <CardList
-        layout="separate"
-        items={riders}
-        getKey={rider => rider.id}
-        header={<TripBanners trip={trip} />}
-        placeholder={
-          <EmptyState
-            icon="bus-outline"
-            title={t('trip.stop.empty')}
-            message={t('trip.stop.emptyHint')}
-          />
-        }
-        renderItem={rider => (
-          <RiderCard
-            trip={trip}
-            stop={stop}
-            rider={rider}
-            onOpenSheet={setSheet}
-            onNobodyHome={() => model.confirmNobodyHome(rider)}
-          />
-        )}
+      <RiderList
+        trip={deferredTrip}
+        stopKey={params.stopKey}
+        onOpenSheet={setSheet}
       />
       {sheet?.kind === 'scanCards' && stop && (
         <ScanCardsSheet trip={trip} stop={stop} onClose={closeSheet} />

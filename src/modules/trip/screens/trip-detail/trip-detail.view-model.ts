@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useDispatch } from 'react-redux';
 import type { Trip } from '../../../../core/api.generated';
 import { usePlatform } from '../../../../platform/platform.context';
@@ -43,6 +44,7 @@ export function useTripDetailViewModel(trip: Trip): TripDetailViewModel {
   const today = useToday();
   const timezone = useTimezone();
   const { formatDate } = useFormatter();
+  const { permissions } = usePlatform();
   const { requestPermission } = usePermission('location');
   const { recordStart } = useRecorder(trip.id);
   const { resumeTrip } = useTripNavigation(trip.id);
@@ -66,6 +68,13 @@ export function useTripDetailViewModel(trip: Trip): TripDetailViewModel {
     [fix, itinerary, departureTime],
   );
 
+  const requestTrackingPermissions = async (): Promise<void> => {
+    // Android shows the tracking service's notification only with the second permission.
+    if ((await requestPermission()) && Platform.OS === 'android') {
+      await permissions.requestPermission('notifications');
+    }
+  };
+
   const getStartObstacle = (): string | undefined => {
     if (trip.date !== today) {
       return t('trip.detail.startOnDate', { date: formatDate(trip.date) });
@@ -82,8 +91,8 @@ export function useTripDetailViewModel(trip: Trip): TripDetailViewModel {
     estimates: isDue || trip.isOpen ? estimates : undefined,
     startObstacle: getStartObstacle(),
     startTrip: async () => {
-      // The trip runs whatever the answer is.
-      await requestPermission().catch(() => false);
+      // The trip runs whatever the answers are.
+      await requestTrackingPermissions().catch(() => undefined);
       if (await recordStart()) {
         resumeTrip();
       }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -54,6 +55,7 @@ function Refusal({
 }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const { clientId } = write.body;
   // The general wording of these codes does not fit a driver's own record.
@@ -73,6 +75,7 @@ function Refusal({
     });
     if (isConfirmed) {
       dispatch(startAbandoned(clientId));
+      navigation.navigate('Today', undefined, { pop: true });
     }
   };
 
