@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import {
   DarkTheme,
   DefaultTheme,
@@ -12,7 +11,7 @@ import { authScreens, useSession } from '../modules/auth';
 import { LiveUpdates } from '../modules/live';
 import { LanguageSync } from '../modules/settings';
 import { DriverProvider } from '../modules/trip';
-import { ConfirmProvider } from '../shared/components';
+import { ConfirmProvider, DialogHost } from '../shared/components';
 import { useColors } from '../shared/theme';
 import { screensByRole } from './role-screens';
 
@@ -27,7 +26,7 @@ export function RootNavigator(): ReactElement {
     ...(!isAuthenticated && authScreens),
   };
   const stack = (
-    <PortalProvider>
+    <DialogHost>
       <ConfirmProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {Object.entries(screens).map(([name, component]) => (
@@ -39,7 +38,7 @@ export function RootNavigator(): ReactElement {
           ))}
         </Stack.Navigator>
       </ConfirmProvider>
-    </PortalProvider>
+    </DialogHost>
   );
   return (
     <NavigationContainer key={`${user?.id}-${user?.role}`} theme={theme}>

@@ -1,5 +1,11 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useId,
+} from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -7,6 +13,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { useRegisterDialog } from './dialog-host.component';
 
 interface FullScreenDialogProps {
   label: string;
@@ -25,12 +32,16 @@ export function FullScreenDialog({
   const key = useId();
   useEffect(() => Keyboard.dismiss(), []);
   useAndroidBackButton(onClose);
+  useRegisterDialog();
   return (
     <Portal>
       <View
         key={key}
         role="dialog"
         aria-modal
+        // React Native's View does not translate `aria-modal`.
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
         aria-label={label}
         style={StyleSheet.absoluteFill}
       >
@@ -40,7 +51,9 @@ export function FullScreenDialog({
   );
 }
 
+/** Subscribes once: the latest subscriber gets the press, and that must be the top dialog. */
 function useAndroidBackButton(onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return;
@@ -48,10 +61,10 @@ function useAndroidBackButton(onPress: () => void): void {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
-        onPress();
+        handlePress();
         return true;
       },
     );
     return () => subscription.remove();
-  }, [onPress]);
+  }, []);
 }

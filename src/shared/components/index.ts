@@ -11,6 +11,7 @@ export * from './chip.component';
 export * from './choice-chips.component';
 export * from './confirm-provider.component';
 export * from './date-time-field.component';
+export * from './dialog-host.component';
 export * from './empty-state.component';
 export * from './error-banner.component';
 export * from './error-boundary.component';

@@ -5,7 +5,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-import { useRefreshControl } from '../hooks';
+import { useRefreshControl, useRevealFocusedInput } from '../hooks';
 import { spacing } from '../theme';
 
 interface ScrollBodyProps {
@@ -21,8 +21,11 @@ export function ScrollBody({
   contentStyle,
 }: ScrollBodyProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
+  const revealProps = useRevealFocusedInput();
   return (
     <ScrollView
+      {...revealProps}
+      scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, contentStyle]}

@@ -11,5 +11,6 @@ export * from './use-nfc-availability.hook';
 export * from './use-now.hook';
 export * from './use-permission.hook';
 export * from './use-refresh-control.hook';
+export * from './use-reveal-focused-input.hook';
 export * from './use-share-download.hook';
 export * from './use-toast.hook';
