@@ -6,7 +6,6 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"net/http"
 	"os"
 	"os/signal"
 	"syscall"
@@ -20,8 +19,6 @@ import (
 	"daylift/server/internal/logging"
 	"daylift/server/internal/mail"
 )
-
-const shutdownTimeout = 25 * time.Second
 
 func main() {
 	log := logging.NewLogger(os.Stdout, slog.LevelInfo)
@@ -59,27 +56,7 @@ func runServer(log *slog.Logger) error {
 	if err != nil {
 		return err
 	}
-
-	server := &http.Server{
-		Addr:              settings.HTTPAddress,
-		Handler:           app.Handler,
-		ReadHeaderTimeout: 10 * time.Second,
-		ReadTimeout:       5 * time.Minute,
-		WriteTimeout:      10 * time.Minute,
-		IdleTimeout:       2 * time.Minute,
-	}
-	listenErrors := make(chan error, 1)
-	go func() { listenErrors <- server.ListenAndServe() }()
-	log.Info("listening", "address", settings.HTTPAddress)
-
-	select {
-	case err := <-listenErrors:
-		return err
-	case <-ctx.Done():
-	}
-	shutdownContext, cancel := context.WithTimeout(context.Background(), shutdownTimeout)
-	defer cancel()
-	shutdownError := server.Shutdown(shutdownContext)
+	serveError := serveHTTP(ctx, settings.HTTPAddress, app.Handler, log)
 	<-scheduler.Stop().Done()
-	return errors.Join(shutdownError, app.Close())
+	return errors.Join(serveError, app.Close())
 }

@@ -16,7 +16,7 @@ import (
 // the organisation is deleted too, since its records could never be read or erased again.
 func (s *Service) DeleteCurrentUser(ctx context.Context, caller domain.Principal) error {
 	var otherUserCount int64
-	err := s.withOrganisationLock(ctx, caller, func(tx *gorm.DB, organisation domain.Organisation) error {
+	err := s.withOrganisationLock(ctx, caller.OrgID, func(tx *gorm.DB, organisation domain.Organisation) error {
 		user, err := lockUser(tx, caller.OrgID, caller.UserID)
 		if err != nil {
 			return err

@@ -32,7 +32,7 @@ func (s *Service) EnrolFace(ctx context.Context, caller domain.Principal, passen
 	if err := analysis.ValidateAsReference(); err != nil {
 		return PassengerView{}, err
 	}
-	return s.changeFace(ctx, caller, passengerID, func(tx *gorm.DB, passenger *domain.Passenger) error {
+	return s.changePassenger(ctx, caller, passengerID, func(tx *gorm.DB, passenger *domain.Passenger) error {
 		passenger.FaceConsentGivenBy, passenger.FaceConsentAt = &consentGivenBy, new(s.now())
 		reference := domain.FaceReference{OrgID: caller.OrgID, PassengerID: passengerID, Embedding: analysis.Embedding}
 		return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&reference).Error
@@ -41,32 +41,13 @@ func (s *Service) EnrolFace(ctx context.Context, caller domain.Principal, passen
 
 // RemoveFace erases the passenger's reference and consent. It needs no FaceAnalyser.
 func (s *Service) RemoveFace(ctx context.Context, caller domain.Principal, passengerID uuid.UUID) (PassengerView, error) {
-	return s.changeFace(ctx, caller, passengerID, eraseFace)
+	return s.changePassenger(ctx, caller, passengerID, eraseFace)
 }
 
 // eraseFace deletes the reference and clears the consent fields of passenger, which the caller then writes.
 func eraseFace(tx *gorm.DB, passenger *domain.Passenger) error {
 	passenger.FaceConsentGivenBy, passenger.FaceConsentAt = nil, nil
 	return scopeToOrganisation(tx, passenger.OrgID).Delete(&domain.FaceReference{}, "passenger_id = ?", passenger.ID).Error
-}
-
-// changeFace applies change to a locked, active passenger and writes the passenger.
-func (s *Service) changeFace(ctx context.Context, caller domain.Principal, passengerID uuid.UUID, change func(*gorm.DB, *domain.Passenger) error) (PassengerView, error) {
-	err := s.db(ctx).Transaction(func(tx *gorm.DB) error {
-		passenger, err := lockActivePassenger(tx, caller.OrgID, passengerID)
-		if err != nil {
-			return err
-		}
-		if err := change(tx, &passenger); err != nil {
-			return err
-		}
-		return updateAllColumns(tx, caller.OrgID, &passenger)
-	})
-	if err != nil {
-		return PassengerView{}, err
-	}
-	s.publishPlanChange(caller.OrgID)
-	return s.GetPassenger(ctx, caller, passengerID)
 }
 
 func (s *Service) checkFaceMatchingAvailable() error {

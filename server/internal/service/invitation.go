@@ -26,7 +26,7 @@ func (s *Service) InviteFamilyMember(ctx context.Context, caller domain.Principa
 		return PassengerView{}, err
 	}
 	var user domain.User
-	err = s.withOrganisationLock(ctx, caller, func(tx *gorm.DB, organisation domain.Organisation) error {
+	err = s.withOrganisationLock(ctx, caller.OrgID, func(tx *gorm.DB, organisation domain.Organisation) error {
 		if _, err := lockActivePassenger(tx, caller.OrgID, passengerID); err != nil {
 			return err
 		}

@@ -33,7 +33,7 @@ func (s *Service) UpdateOrganisation(ctx context.Context, caller domain.Principa
 		return domain.Organisation{}, err
 	}
 	var notices []domain.Notice
-	err := s.withOrganisationLock(ctx, caller, func(tx *gorm.DB, organisation domain.Organisation) (err error) {
+	err := s.withOrganisationLock(ctx, caller.OrgID, func(tx *gorm.DB, organisation domain.Organisation) (err error) {
 		isCentreMoved := update.Centre != nil && (organisation.Centre == nil || *organisation.Centre != *update.Centre)
 		if isCentreMoved {
 			organisation.Centre = update.Centre

@@ -51,7 +51,7 @@ func (s *Service) CreatePassenger(ctx context.Context, caller domain.Principal, 
 	if err := fields.applyTo(&passenger, s.now()); err != nil {
 		return PassengerView{}, err
 	}
-	err := s.withOrganisationLock(ctx, caller, func(tx *gorm.DB, _ domain.Organisation) error {
+	err := s.withOrganisationLock(ctx, caller.OrgID, func(tx *gorm.DB, _ domain.Organisation) error {
 		ignoreRepeatedID := clause.OnConflict{Columns: []clause.Column{{Name: "org_id"}, {Name: "id"}}, DoNothing: true}
 		if err := tx.Clauses(ignoreRepeatedID).Create(&passenger).Error; err != nil {
 			return describeReferenceConflict(err)
@@ -67,7 +67,7 @@ func (s *Service) CreatePassenger(ctx context.Context, caller domain.Principal, 
 // UpdatePassenger changes an active passenger.
 func (s *Service) UpdatePassenger(ctx context.Context, caller domain.Principal, passengerID uuid.UUID, fields PassengerFields) (PassengerView, error) {
 	isArchived := false
-	err := s.withOrganisationLock(ctx, caller, func(tx *gorm.DB, _ domain.Organisation) error {
+	err := s.withOrganisationLock(ctx, caller.OrgID, func(tx *gorm.DB, _ domain.Organisation) error {
 		passenger, err := lockActivePassenger(tx, caller.OrgID, passengerID)
 		if err != nil {
 			return err
@@ -84,7 +84,7 @@ func (s *Service) UpdatePassenger(ctx context.Context, caller domain.Principal, 
 		if err := saveAddresses(tx, caller.OrgID, listHomes(passenger)); err != nil || fields.AttendanceDays == nil {
 			return err
 		}
-		return s.syncScheduledTrips(tx, caller)
+		return s.syncScheduledTrips(tx, caller.OrgID)
 	})
 	if err != nil {
 		return PassengerView{}, err
@@ -94,11 +94,6 @@ func (s *Service) UpdatePassenger(ctx context.Context, caller domain.Principal, 
 	}
 	s.publishPlanChange(caller.OrgID)
 	return s.GetPassenger(ctx, caller, passengerID)
-}
-
-// lockActivePassenger returns a passenger who is not archived, locked until tx ends.
-func lockActivePassenger(tx *gorm.DB, orgID, passengerID uuid.UUID) (domain.Passenger, error) {
-	return findByID[domain.Passenger](tx.Clauses(forUpdate).Where("active"), orgID, passengerID)
 }
 
 // listHomes returns the homes of those passengers who have coordinates.

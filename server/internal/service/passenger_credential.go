@@ -11,8 +11,9 @@ import (
 
 // ReplaceQRToken gives the passenger a new QR token, which invalidates their printed card.
 func (s *Service) ReplaceQRToken(ctx context.Context, caller domain.Principal, passengerID uuid.UUID) (PassengerView, error) {
-	return s.changePassenger(ctx, caller, passengerID, func(passenger *domain.Passenger) {
+	return s.changePassenger(ctx, caller, passengerID, func(_ *gorm.DB, passenger *domain.Passenger) error {
 		passenger.SetQRToken(new(domain.GenerateQRToken()), s.now())
+		return nil
 	})
 }
 
@@ -22,8 +23,9 @@ func (s *Service) BindNFCUID(ctx context.Context, caller domain.Principal, passe
 	if err != nil {
 		return PassengerView{}, err
 	}
-	view, err := s.changePassenger(ctx, caller, passengerID, func(passenger *domain.Passenger) {
+	view, err := s.changePassenger(ctx, caller, passengerID, func(_ *gorm.DB, passenger *domain.Passenger) error {
 		passenger.SetNFCUID(&nfcUID, s.now())
+		return nil
 	})
 	if !violatesConstraint(err, "passengers_nfc_uid_unique") {
 		return view, err
@@ -38,24 +40,8 @@ func (s *Service) BindNFCUID(ctx context.Context, caller domain.Principal, passe
 
 // UnbindNFCUID removes the passenger's NFC card.
 func (s *Service) UnbindNFCUID(ctx context.Context, caller domain.Principal, passengerID uuid.UUID) (PassengerView, error) {
-	return s.changePassenger(ctx, caller, passengerID, func(passenger *domain.Passenger) {
+	return s.changePassenger(ctx, caller, passengerID, func(_ *gorm.DB, passenger *domain.Passenger) error {
 		passenger.SetNFCUID(nil, s.now())
+		return nil
 	})
-}
-
-// changePassenger applies change to a locked, active passenger and tells drivers to refetch.
-func (s *Service) changePassenger(ctx context.Context, caller domain.Principal, passengerID uuid.UUID, change func(*domain.Passenger)) (PassengerView, error) {
-	err := s.db(ctx).Transaction(func(tx *gorm.DB) error {
-		passenger, err := lockActivePassenger(tx, caller.OrgID, passengerID)
-		if err != nil {
-			return err
-		}
-		change(&passenger)
-		return updateAllColumns(tx, caller.OrgID, &passenger)
-	})
-	if err != nil {
-		return PassengerView{}, err
-	}
-	s.publishPlanChange(caller.OrgID)
-	return s.GetPassenger(ctx, caller, passengerID)
 }

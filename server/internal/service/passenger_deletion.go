@@ -16,7 +16,7 @@ const foreignKeyViolation = "23503"
 // DeletePassenger archives a passenger who is on any trip and deletes any other.
 // Repeating it for an archived passenger changes nothing.
 func (s *Service) DeletePassenger(ctx context.Context, caller domain.Principal, passengerID uuid.UUID) error {
-	err := s.withOrganisationLock(ctx, caller, func(tx *gorm.DB, _ domain.Organisation) error {
+	err := s.withOrganisationLock(ctx, caller.OrgID, func(tx *gorm.DB, _ domain.Organisation) error {
 		passenger, err := findByID[domain.Passenger](tx.Clauses(forUpdate), caller.OrgID, passengerID)
 		if err != nil || !passenger.Active {
 			return err

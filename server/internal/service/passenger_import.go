@@ -45,7 +45,7 @@ func (s *Service) ImportPassengers(ctx context.Context, caller domain.Principal,
 		if err := saveAddresses(tx, caller.OrgID, listHomes(passengers...)); err != nil || !report.ChangesColumn(importer.ColumnDays) {
 			return err
 		}
-		return s.syncScheduledTrips(tx, caller)
+		return s.syncScheduledTrips(tx, caller.OrgID)
 	})
 	return report, err
 }

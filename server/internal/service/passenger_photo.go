@@ -37,8 +37,9 @@ func (s *Service) ReplacePassengerPhoto(ctx context.Context, caller domain.Princ
 		return PassengerView{}, err
 	}
 	unusedVersion := &version
-	view, err := s.changePassenger(ctx, caller, passengerID, func(passenger *domain.Passenger) {
+	view, err := s.changePassenger(ctx, caller, passengerID, func(_ *gorm.DB, passenger *domain.Passenger) error {
 		unusedVersion, passenger.PhotoVersion = passenger.PhotoVersion, &version
+		return nil
 	})
 	// After an error that follows the swap, the commit's outcome is unknown and both versions stay.
 	if unusedVersion != nil && (err == nil || *unusedVersion == version) {

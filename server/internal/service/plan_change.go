@@ -9,14 +9,9 @@ import (
 	"daylift/server/internal/domain"
 )
 
-// changePlan runs change in a transaction under lockPlan, and tells the organisation to refetch after the commit.
+// changePlan runs change in a transaction under lockOrganisation, and tells the organisation to refetch after the commit.
 func (s *Service) changePlan(ctx context.Context, orgID uuid.UUID, change func(tx *gorm.DB) error) error {
-	err := s.db(ctx).Transaction(func(tx *gorm.DB) error {
-		if _, err := lockPlan(tx, orgID); err != nil {
-			return err
-		}
-		return change(tx)
-	})
+	err := s.withOrganisationLock(ctx, orgID, func(tx *gorm.DB, _ domain.Organisation) error { return change(tx) })
 	if err == nil {
 		s.publishPlanChange(orgID)
 	}

@@ -40,7 +40,7 @@ func (s *Service) changeAbsences(ctx context.Context, caller domain.Principal, p
 		if err := change(tx); err != nil {
 			return err
 		}
-		return s.syncScheduledTrips(tx, caller)
+		return s.syncScheduledTrips(tx, caller.OrgID)
 	})
 	if err != nil {
 		return PassengerView{}, err

@@ -14,27 +14,14 @@ func (s *Service) ClosePassengerRecord(ctx context.Context, caller domain.Princi
 	if err := requireNoteText(noteText, "note"); err != nil {
 		return domain.TripDetail{}, err
 	}
-	var detail domain.TripDetail
-	var notices []domain.Notice
-	err := s.db(ctx).Transaction(func(tx *gorm.DB) error {
-		trip, err := findByID[domain.Trip](tx.Clauses(forUpdate), caller.OrgID, tripID)
+	return s.changeTripRecord(ctx, caller, tripID, func(tx *gorm.DB, trip *domain.Trip) ([]domain.Notice, error) {
+		notices, err := s.closeStatus(tx, trip, passengerID)
 		if err != nil {
-			return err
-		}
-		if notices, err = s.closeStatus(tx, &trip, passengerID); err != nil {
-			return err
+			return nil, err
 		}
 		note := domain.TripNote{ID: uuid.New(), TripID: tripID, PassengerID: &passengerID, Text: noteText}
-		if err := s.insertTripNote(tx, caller, note); err != nil {
-			return err
-		}
-		detail, err = s.loadTripDetail(tx, caller, trip)
-		return err
+		return notices, s.insertTripNote(tx, caller, note)
 	})
-	if err == nil {
-		s.publishTripChange(detail.Trip, notices)
-	}
-	return detail, err
 }
 
 func (s *Service) closeStatus(tx *gorm.DB, trip *domain.Trip, passengerID uuid.UUID) ([]domain.Notice, error) {

@@ -41,7 +41,7 @@ func (s *Service) DeleteRoute(ctx context.Context, caller domain.Principal, rout
 
 // removePassengerFromRoutes takes a passenger off every route, and off every Scheduled trip from today on.
 func (s *Service) removePassengerFromRoutes(tx *gorm.DB, caller domain.Principal, passengerID uuid.UUID) error {
-	if _, err := lockPlan(tx, caller.OrgID); err != nil {
+	if _, err := lockOrganisation(tx, caller.OrgID); err != nil {
 		return err
 	}
 	var trips []domain.Trip
@@ -78,7 +78,7 @@ func (s *Service) moveCentreStops(tx *gorm.DB, caller domain.Principal, centre d
 
 // editRoutes stores each route for which edit reports a change, and then syncs the trips.
 func (s *Service) editRoutes(tx *gorm.DB, caller domain.Principal, edit func(route *domain.Route) (isChanged bool)) error {
-	if _, err := lockPlan(tx, caller.OrgID); err != nil {
+	if _, err := lockOrganisation(tx, caller.OrgID); err != nil {
 		return err
 	}
 	routes, err := listRoutes(tx, caller.OrgID)
@@ -93,5 +93,5 @@ func (s *Service) editRoutes(tx *gorm.DB, caller domain.Principal, edit func(rou
 			return err
 		}
 	}
-	return s.syncScheduledTrips(tx, caller)
+	return s.syncScheduledTrips(tx, caller.OrgID)
 }

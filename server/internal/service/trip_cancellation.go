@@ -11,28 +11,16 @@ import (
 
 // CancelTrip cancels a Scheduled or InProgress trip. Cancelling it again changes nothing.
 func (s *Service) CancelTrip(ctx context.Context, caller domain.Principal, tripID uuid.UUID) (domain.TripDetail, error) {
-	var detail domain.TripDetail
-	var notices []domain.Notice
-	err := s.db(ctx).Transaction(func(tx *gorm.DB) error {
-		trip, err := findByID[domain.Trip](tx.Clauses(forUpdate), caller.OrgID, tripID)
-		if err != nil {
-			return err
+	return s.changeTripRecord(ctx, caller, tripID, func(tx *gorm.DB, trip *domain.Trip) ([]domain.Notice, error) {
+		switch trip.State {
+		case domain.TripCompleted:
+			return nil, domain.Errorf(domain.CodeInvalidTripState, "trip %s is Completed and cannot be cancelled", tripID)
+		case domain.TripCancelled:
+			return nil, nil
+		default:
+			return s.cancelLockedTrip(tx, trip, s.today(caller))
 		}
-		if trip.State == domain.TripCompleted {
-			return domain.Errorf(domain.CodeInvalidTripState, "trip %s is Completed and cannot be cancelled", tripID)
-		}
-		if trip.State != domain.TripCancelled {
-			if notices, err = s.cancelLockedTrip(tx, &trip, s.today(caller)); err != nil {
-				return err
-			}
-		}
-		detail, err = s.loadTripDetail(tx, caller, trip)
-		return err
 	})
-	if err == nil {
-		s.publishTripChange(detail.Trip, notices)
-	}
-	return detail, err
 }
 
 // cancelLockedTrip leaves the trip open while a passenger is on board, and tells the families of those who still had a ride.

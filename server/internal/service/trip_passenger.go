@@ -20,7 +20,7 @@ type TripPassengerAddition struct {
 
 // AddTripPassenger adds or moves a passenger to a Scheduled trip. Repeating it changes nothing.
 func (s *Service) AddTripPassenger(ctx context.Context, caller domain.Principal, tripID uuid.UUID, addition TripPassengerAddition) (domain.TripDetail, error) {
-	return s.changeTrip(ctx, caller, tripID, func(tx *gorm.DB, trip *domain.Trip) error {
+	return s.changeTripPlan(ctx, caller, tripID, func(tx *gorm.DB, trip *domain.Trip) error {
 		passenger, err := lockActivePassenger(tx, caller.OrgID, addition.PassengerID)
 		if err != nil {
 			return err
@@ -49,7 +49,7 @@ func (s *Service) AddTripPassenger(ctx context.Context, caller domain.Principal,
 
 // RemoveTripPassenger takes a passenger off a Scheduled trip. Repeating it changes nothing.
 func (s *Service) RemoveTripPassenger(ctx context.Context, caller domain.Principal, tripID, passengerID uuid.UUID) (domain.TripDetail, error) {
-	return s.changeTrip(ctx, caller, tripID, func(tx *gorm.DB, trip *domain.Trip) error {
+	return s.changeTripPlan(ctx, caller, tripID, func(tx *gorm.DB, trip *domain.Trip) error {
 		if _, err := findByID[domain.Passenger](tx, caller.OrgID, passengerID); err != nil {
 			return err
 		}

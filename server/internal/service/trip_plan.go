@@ -11,12 +11,6 @@ import (
 // planBatchSize keeps one INSERT under PostgreSQL's limit of 65,535 parameters.
 const planBatchSize = 1000
 
-// lockPlan serialises the changes to an organisation's routes, passengers and Scheduled trips.
-// Take it before any other row lock, so that two such changes cannot deadlock.
-func lockPlan(tx *gorm.DB, orgID uuid.UUID) (domain.Organisation, error) {
-	return findOrganisation(tx.Clauses(forUpdate), orgID)
-}
-
 // loadAttendance returns the attendance of the passengers on routes, with the absences that end on or after startDate.
 func loadAttendance(tx *gorm.DB, orgID uuid.UUID, startDate domain.Date, routes ...domain.Route) (domain.Attendance, error) {
 	attendance := domain.Attendance{

@@ -43,24 +43,17 @@ func (s *Service) EndTrip(ctx context.Context, caller domain.Principal, tripID u
 	})
 }
 
-// changeDriverTrip runs change on the locked trip and returns the trip as the caller may see it.
-func (s *Service) changeDriverTrip(ctx context.Context, caller domain.Principal, tripID uuid.UUID, change func(tx *gorm.DB, trip *domain.Trip) error) (domain.TripDetail, error) {
-	var detail domain.TripDetail
-	err := s.db(ctx).Transaction(func(tx *gorm.DB) error {
-		trip, err := lockDriverTrip(tx, caller, tripID)
-		if err != nil {
-			return err
+// changeDriverTrip runs change for the trip's present or a former driver, and returns the trip as the caller may see it.
+func (s *Service) changeDriverTrip(ctx context.Context, caller domain.Principal, tripID uuid.UUID, change tripChange) (domain.TripDetail, error) {
+	detail, err := s.changeTripRecord(ctx, caller, tripID, func(tx *gorm.DB, trip *domain.Trip) ([]domain.Notice, error) {
+		if !trip.HasDriver(caller.UserID) {
+			return nil, newUnassignedDriverError(tripID)
 		}
-		if err := change(tx, &trip); err != nil {
-			return err
-		}
-		detail, err = s.loadTripDetail(tx, caller, trip)
-		return err
+		return nil, change(tx, trip)
 	})
 	if err != nil {
 		return domain.TripDetail{}, err
 	}
-	s.publishTripChange(detail.Trip, nil)
 	if detail.DriverID != caller.UserID {
 		return redactForFormerDriver(detail), nil
 	}

@@ -34,7 +34,7 @@ func (s *Service) ExtendSchedules(ctx context.Context) error {
 	var failures []error
 	for _, orgID := range orgIDs {
 		// Nothing is published: the new trips are two weeks ahead, where no live screen shows them.
-		err := s.db(ctx).Transaction(func(tx *gorm.DB) error { return s.syncScheduledTrips(tx, domain.Principal{OrgID: orgID}) })
+		err := s.db(ctx).Transaction(func(tx *gorm.DB) error { return s.syncScheduledTrips(tx, orgID) })
 		if err != nil {
 			failures = append(failures, fmt.Errorf("extend the schedules of organisation %s: %w", orgID, err))
 		}
@@ -43,8 +43,8 @@ func (s *Service) ExtendSchedules(ctx context.Context) error {
 }
 
 // syncScheduledTrips is syncPlan for a change that cancels no trip: one that leaves schedules and closure dates alone.
-func (s *Service) syncScheduledTrips(tx *gorm.DB, caller domain.Principal) error {
-	_, err := s.syncPlan(tx, caller.OrgID)
+func (s *Service) syncScheduledTrips(tx *gorm.DB, orgID uuid.UUID) error {
+	_, err := s.syncPlan(tx, orgID)
 	return err
 }
 
@@ -93,7 +93,7 @@ func (s *Service) syncPlan(tx *gorm.DB, orgID uuid.UUID) ([]domain.Notice, error
 
 // loadOrganisationPlan reads the time zone again, because the caller's transaction may have changed it.
 func (s *Service) loadOrganisationPlan(tx *gorm.DB, orgID uuid.UUID) (organisationPlan, error) {
-	organisation, err := lockPlan(tx, orgID)
+	organisation, err := lockOrganisation(tx, orgID)
 	if err != nil {
 		return organisationPlan{}, err
 	}

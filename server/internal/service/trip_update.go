@@ -18,7 +18,7 @@ type TripUpdate struct {
 
 // UpdateTrip changes the driver of a Scheduled or open trip, or the date or time of a Scheduled one.
 func (s *Service) UpdateTrip(ctx context.Context, caller domain.Principal, tripID uuid.UUID, update TripUpdate) (domain.TripDetail, error) {
-	return s.changeTrip(ctx, caller, tripID, func(tx *gorm.DB, trip *domain.Trip) error {
+	return s.changeTripPlan(ctx, caller, tripID, func(tx *gorm.DB, trip *domain.Trip) error {
 		if update.DriverID != nil && *update.DriverID != trip.DriverID {
 			if err := s.reassignTrip(tx, trip, *update.DriverID); err != nil {
 				return err
@@ -60,23 +60,6 @@ func (s *Service) reassignTrip(tx *gorm.DB, trip *domain.Trip, driverID uuid.UUI
 	}
 	// The stored position is that of the former driver's phone.
 	return deleteTripPosition(tx, *trip)
-}
-
-// changeTrip runs change on the locked trip as a plan change, and returns the trip afterwards.
-func (s *Service) changeTrip(ctx context.Context, caller domain.Principal, tripID uuid.UUID, change func(tx *gorm.DB, trip *domain.Trip) error) (domain.TripDetail, error) {
-	var detail domain.TripDetail
-	err := s.changePlan(ctx, caller.OrgID, func(tx *gorm.DB) error {
-		trip, err := findByID[domain.Trip](tx.Clauses(forUpdate), caller.OrgID, tripID)
-		if err != nil {
-			return err
-		}
-		if err := change(tx, &trip); err != nil {
-			return err
-		}
-		detail, err = s.loadTripDetail(tx, caller, trip)
-		return err
-	})
-	return detail, err
 }
 
 func checkTripIsScheduled(trip domain.Trip) error {

@@ -49,7 +49,7 @@ func (s *Service) ListUsers(ctx context.Context, caller domain.Principal) ([]Use
 
 // CreateUser adds and invites a person. A repeated ID returns the stored user.
 func (s *Service) CreateUser(ctx context.Context, caller domain.Principal, creation UserCreation) (view UserView, err error) {
-	err = s.withOrganisationLock(ctx, caller, func(tx *gorm.DB, organisation domain.Organisation) error {
+	err = s.withOrganisationLock(ctx, caller.OrgID, func(tx *gorm.DB, organisation domain.Organisation) error {
 		var user domain.User
 		stored := scopeToOrganisation(tx, caller.OrgID).Find(&user, "id = ?", creation.ID)
 		if stored.Error != nil {

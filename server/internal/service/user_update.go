@@ -21,7 +21,7 @@ type UserUpdate struct {
 
 // UpdateUser changes or deactivates a person. A new address is invited, and the former one is signed out.
 func (s *Service) UpdateUser(ctx context.Context, caller domain.Principal, userID uuid.UUID, update UserUpdate) (view UserView, err error) {
-	err = s.withOrganisationLock(ctx, caller, func(tx *gorm.DB, organisation domain.Organisation) error {
+	err = s.withOrganisationLock(ctx, caller.OrgID, func(tx *gorm.DB, organisation domain.Organisation) error {
 		previous, err := lockUser(tx, caller.OrgID, userID)
 		if err != nil {
 			return err
