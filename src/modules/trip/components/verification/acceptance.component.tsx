@@ -5,7 +5,6 @@ import {
   Avatar,
   Card,
   Column,
-  Icon,
   Row,
   StatusChip,
 } from '../../../../shared/components';
@@ -32,7 +31,6 @@ export function Acceptance({
             <StatusChip status={RESULTING_STATUSES[action]} />
           </Row>
         </Column>
-        <Icon name="checkmark-circle" size={44} color="success" />
       </Row>
     </Card>
   );

@@ -134,7 +134,7 @@ test('the driver can make a later stop the next', async () => {
 
   await pressButton('More actions');
   await pressButton(/All stops/);
-  await pressButton(/12 Birch Lane.*Planned/);
+  await pressButton('12 Birch Lane');
   await pressButton('Make this the next stop');
 
   expect(await screen.findByText('Stop 2 of 3')).toBeVisible();

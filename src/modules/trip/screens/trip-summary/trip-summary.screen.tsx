@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Trip } from '../../../../core/api.generated';
 import {
   Banner,
@@ -30,12 +31,14 @@ export function TripSummaryScreen({ trip }: { trip: Trip }): ReactElement {
       return (
         <>
           {endObstacle === 'onBoard' && (
-            <Banner
-              tone="danger"
-              title={t('errors.passengers_on_board', { names: onBoardNames })}
-              message={t('trip.summary.dropOffFirst')}
-              onPress={openPassengerList}
-            />
+            <ScrollView style={styles.names}>
+              <Banner
+                tone="danger"
+                title={t('errors.passengers_on_board', { names: onBoardNames })}
+                message={t('trip.summary.dropOffFirst')}
+                onPress={openPassengerList}
+              />
+            </ScrollView>
           )}
           {endObstacle === 'unchecked' && (
             <Banner
@@ -113,3 +116,8 @@ export function TripSummaryScreen({ trip }: { trip: Trip }): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A full vehicle's names must not push End trip off the screen.
+  names: { maxHeight: 200 },
+});
