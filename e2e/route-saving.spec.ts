@@ -81,8 +81,10 @@ test('creates the return route in reverse order', async ({
 
 test('saves a new route before planning a trip on it', async ({
   editor,
+  organisation,
   page,
 }) => {
+  await organisation.createDriver();
   await editor.startRoute('Hillside');
   await editor.chooseMenuAction('Plan a trip on this route');
 

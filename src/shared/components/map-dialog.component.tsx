@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MapProps } from '../../platform/map';
 import { usePlatform } from '../../platform/platform.context';
 import { spacing } from '../theme';
@@ -48,13 +48,22 @@ export function MapDialog({
   );
 }
 
+const MAX_HEIGHT = 200;
+/** Leaves room on a short screen for what follows the map. */
+const MAX_WINDOW_FRACTION = 0.28;
+
 /** A fixed map at the top of a list, with a button that opens it as a `MapDialog`. */
 export function ExpandableMap(props: TitledMapProps): ReactElement {
   const { t } = useTranslation();
   const { Map } = usePlatform();
   const [isExpanded, setIsExpanded] = useState(false);
+  const windowHeight = useWindowDimensions().height;
   return (
-    <View style={styles.frame}>
+    <View
+      style={{
+        height: Math.min(MAX_HEIGHT, windowHeight * MAX_WINDOW_FRACTION),
+      }}
+    >
       <Map
         markers={props.markers}
         path={props.path}
@@ -77,6 +86,5 @@ export function ExpandableMap(props: TitledMapProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 200 },
   button: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

@@ -75,6 +75,6 @@ export function StatusCountRow({ riders }: { riders: Rider[] }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  // The chip moves below the name when less than this width would be left.
-  text: { flexGrow: 1, flexBasis: 120 },
+  // The chip moves below a name that does not fit beside it.
+  text: { flexGrow: 1, flexShrink: 1 },
 });

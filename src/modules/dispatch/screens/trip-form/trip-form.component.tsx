@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  AppText,
   Avatar,
   Banner,
   Button,
@@ -61,6 +62,12 @@ export function TripForm({
       footer={
         <>
           <ErrorBanner error={model.error} />
+          {/* On a small screen the warning itself may be scrolled out of view. */}
+          {model.conflicts.length > 0 && (
+            <AppText variant="label" color="warning" isCentered>
+              {t('dispatch.form.conflict.summary')}
+            </AppText>
+          )}
           <Button
             label={t(trip ? 'common.save' : 'dispatch.form.create')}
             isLoading={model.isSaving}
@@ -113,12 +120,7 @@ export function TripForm({
             />
           </>
         )}
-        <TripWarnings
-          values={model.values}
-          editedTripId={trip?.id}
-          tripId={model.tripId}
-          hasStarted={hasStarted}
-        />
+        <TripWarnings model={model} hasStarted={hasStarted} />
       </ScrollBody>
     </Screen>
   );

@@ -7,9 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { z } from 'zod';
 import { useApi } from '../../../../core/api.context';
-import type { Route, Trip, User } from '../../../../core/api.generated';
+import type {
+  Route,
+  Trip,
+  TripConflict,
+  User,
+} from '../../../../core/api.generated';
+import type { QueryState } from '../../../../shared/components';
 import { useDiscardGuard, useToast, useToday } from '../../../../shared/hooks';
-import { useCacheSavedTrip } from '../../dispatch.queries';
+import { useCacheSavedTrip, useConflicts } from '../../dispatch.queries';
 import { createTrip, updateTrip } from '../../dispatch.repository';
 import {
   getRouteDefaults,
@@ -27,11 +33,11 @@ export interface TripFormOptions {
   date?: string;
 }
 
-interface TripFormViewModel {
+export interface TripFormViewModel {
   control: Control<TripValues>;
   values: TripValues;
-  /** The id under which the trip is, or will be, stored. */
-  tripId: string;
+  conflicts: TripConflict[];
+  conflictQuery: QueryState;
   isSaving: boolean;
   error: unknown;
   selectRoute: (routeId: string) => void;
@@ -84,6 +90,12 @@ export function useTripFormViewModel(
   });
   const { isDirty, touchedFields, isSubmitted } = form.formState;
   const releaseGuard = useDiscardGuard(isDirty);
+  const currentValues = form.watch();
+  const conflictQuery = useConflicts(
+    currentValues.routeId && currentValues.driverId
+      ? { ...currentValues, excludedTripId: trip?.id }
+      : undefined,
+  );
 
   const createNewTrip = async (values: TripValues): Promise<Trip> => {
     const created = await createTrip(api, { ...values, id: tripId });
@@ -137,8 +149,11 @@ export function useTripFormViewModel(
 
   return {
     control: form.control,
-    values: form.watch(),
-    tripId,
+    values: currentValues,
+    // A new trip finds itself between its save and the end of the screen transition.
+    conflicts:
+      conflictQuery.data?.filter(conflict => conflict.tripId !== tripId) ?? [],
+    conflictQuery,
     isSaving: saving.isPending,
     error: saving.error,
     selectRoute,

@@ -4,22 +4,16 @@ import { Banner } from '../../../../shared/components';
 import { getInstant } from '../../../../shared/domain/calendar';
 import { useFormatter, useNow, useTimezone } from '../../../../shared/hooks';
 import { useOrganisation } from '../../../user';
-import { useConflicts } from '../../dispatch.queries';
-import type { TripValues } from '../../domain/trip-values';
+import type { TripFormViewModel } from './trip-form.view-model';
 
 interface TripWarningsProps {
-  values: TripValues;
-  tripId: string;
-  /** Set when the trip is already stored. */
-  editedTripId: string | undefined;
+  model: TripFormViewModel;
   hasStarted: boolean;
 }
 
 /** What is doubtful about the trip in the form. None of it blocks a save. */
 export function TripWarnings({
-  values,
-  tripId,
-  editedTripId,
+  model: { values, conflicts, conflictQuery },
   hasStarted,
 }: TripWarningsProps): ReactElement {
   const { t } = useTranslation();
@@ -27,14 +21,6 @@ export function TripWarnings({
   const { data: organisation } = useOrganisation();
   const timezone = useTimezone();
   const now = useNow(60_000);
-  const query = useConflicts(
-    values.routeId && values.driverId
-      ? { ...values, excludedTripId: editedTripId }
-      : undefined,
-  );
-  // A new trip finds itself between its save and the end of the screen transition.
-  const conflicts =
-    query.data?.filter(conflict => conflict.tripId !== tripId) ?? [];
   const isPast = getInstant(values.date, values.plannedStart, timezone) < now;
 
   return (
@@ -65,12 +51,12 @@ export function TripWarnings({
           );
         });
       })}
-      {query.isError && (
+      {!!conflictQuery.error && (
         <Banner
           tone="warning"
           icon="cloud-offline-outline"
           message={t('dispatch.form.conflict.unknown')}
-          onPress={query.refetch}
+          onPress={conflictQuery.refetch}
         />
       )}
       {organisation?.closureDates.includes(values.date) && (
