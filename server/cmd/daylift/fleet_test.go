@@ -3,6 +3,7 @@ package main
 import (
 	"bytes"
 	"encoding/json"
+	"errors"
 	"io"
 	"net/http"
 	"slices"
@@ -108,10 +109,11 @@ func (trip fleetTrip) buildQueue() []driverWrite {
 
 // send returns the reply's status, or 0 when the connection fails.
 func (w driverWrite) send(process *serverProcess) int {
-	content, err := json.Marshal(w.body)
-	assert.NoError(process.T, err)
+	content, encodingError := json.Marshal(w.body)
 	request, err := http.NewRequestWithContext(process.T.Context(), http.MethodPost, process.URL+w.path, bytes.NewReader(content))
-	assert.NoError(process.T, err)
+	if !assert.NoError(process.T, errors.Join(encodingError, err)) {
+		return 0
+	}
 	request.Header = http.Header{"Content-Type": {"application/json"}, "Authorization": {"Bearer " + w.token}}
 	response, err := http.DefaultClient.Do(request)
 	if err != nil {
