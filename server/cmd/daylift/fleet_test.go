@@ -111,7 +111,9 @@ func (trip fleetTrip) buildQueue() []driverWrite {
 func (w driverWrite) send(process *serverProcess) int {
 	content, encodingError := json.Marshal(w.body)
 	request, err := http.NewRequestWithContext(process.T.Context(), http.MethodPost, process.URL+w.path, bytes.NewReader(content))
-	if !assert.NoError(process.T, errors.Join(encodingError, err)) {
+	if err := errors.Join(encodingError, err); err != nil {
+		// send also runs outside the test's goroutine, where require must not be called.
+		process.T.Error(err)
 		return 0
 	}
 	request.Header = http.Header{"Content-Type": {"application/json"}, "Authorization": {"Bearer " + w.token}}
