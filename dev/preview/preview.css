@@ -47,6 +47,11 @@ textarea {
   scrollbar-width: none;
 }
 
+/* react-native-web ignores `thumbColor` while a Switch is on, and paints the thumb teal. */
+div:has(+ input[role='switch']:checked) {
+  background-color: #fff !important;
+}
+
 /* react-native-safe-area-context reads the insets from this element's padding. */
 body:has(.system-bars) > [style*='safe-area-inset-top'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
