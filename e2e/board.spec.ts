@@ -1,11 +1,9 @@
 import { readData } from '../dev/api/client';
+import { getButton, getVisibleText, pickValue } from './support/controls';
 import {
   cancelTrip,
   deactivateDriver,
-  getButton,
   getInstantFromNow,
-  getVisibleText,
-  pickValue,
   recordRefusedEvent,
   reportPosition,
 } from './support/dispatch';

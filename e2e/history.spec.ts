@@ -3,9 +3,8 @@ import {
   getButton,
   getVisibleText,
   pickValue,
-  recordRefusedEvent,
-  waitForSharedFile,
-} from './support/dispatch';
+} from './support/controls';
+import { recordRefusedEvent, waitForSharedFile } from './support/dispatch';
 import { expect, test } from './support/test';
 
 async function openHistory(phone, organisation) {
@@ -209,7 +208,7 @@ test('a correction note is added for a passenger', async ({
   ).toBeVisible();
 });
 
-test('a dismissed note keeps its text', async ({
+test('closing a half-written note asks first', async ({
   organisation,
   page,
   phone,
@@ -220,7 +219,7 @@ test('a dismissed note keeps its text', async ({
   await page.getByRole('textbox', { name: 'Note' }).fill('Half written');
 
   await getButton(page, 'Close').click();
-  await getButton(page, 'Add note').click();
+  await getButton(page, 'Keep editing').click();
 
   await expect(page.getByRole('textbox', { name: 'Note' })).toHaveValue(
     'Half written',

@@ -1,8 +1,7 @@
+import { getButton, getVisibleText } from './support/controls';
 import {
   cancelTrip,
-  getButton,
   getInstantFromNow,
-  getVisibleText,
   openBoardTrip,
   reportPosition,
   waitForSharedFile,

@@ -188,3 +188,22 @@ test('opens an empty form for the next passenger after saving', async ({
   await expect(page.getByLabel('QR code of Walter Chen')).toBeVisible();
   expect(await screens.fetchPassengers()).toHaveLength(2);
 });
+
+test('says that a new home address does not move the stop', async ({
+  organisation,
+  page,
+  screens,
+}) => {
+  const passenger = await organisation.createPassenger();
+  await organisation.createRoute([passenger]);
+  await screens.openDetail(passenger);
+  await screens.getButton('Edit').click();
+
+  await screens.getButton('Home address').click();
+  await page.getByLabel('Address the driver sees').fill('7 Chapel Close');
+  await screens.getButton('Use this place').click();
+
+  await expect(
+    screens.getText('Their stop on Northside does not move'),
+  ).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { createUniqueEmail } from '../dev/api/account';
 import { readData, withId } from '../dev/api/client';
 import { waitForSignInCode } from '../dev/api/sign-in';
+import { pickValue } from './support/controls';
 import { expect, test } from './support/test';
 
 async function openSetting(page, name) {
@@ -93,6 +94,38 @@ test('leaving an edited form asks first', async ({
   ).toHaveValue('Ana Ruiz');
 });
 
+test('editing a person keeps a link that was made after the list loaded', async ({
+  organisation,
+  page,
+  phone,
+}) => {
+  const passenger = await organisation.createPassenger();
+  const family = await organisation.createFamilyMember([]);
+  await phone.openApp(organisation.coordinator);
+  await openSetting(page, /^People/);
+  await expect(page.getByRole('button', { name: family.email })).toBeVisible();
+  await readData(
+    organisation.api.PATCH('/users/{id}', {
+      ...withId(family.id),
+      body: { linkedPassengerIds: [passenger.id] },
+    }),
+  );
+
+  await page.getByRole('button', { name: family.email }).click();
+  await expect(
+    page.getByRole('button', { name: 'Linked passengers' }),
+  ).toContainText(passenger.name);
+  await page.getByLabel('Phone (optional)').fill('617 555 0142');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect
+    .poll(() => findUser(organisation, family.email))
+    .toMatchObject({
+      phone: '617 555 0142',
+      linkedPassengerIds: [passenger.id],
+    });
+});
+
 test('a deactivated family member is signed out', async ({
   organisation,
   page,
@@ -133,9 +166,7 @@ test("the organisation's details are saved", async ({
   await page.getByRole('button', { name: 'Time zone' }).click();
   await page.getByRole('textbox', { name: 'Search' }).fill('madrid');
   await page.getByRole('radio', { name: /Madrid/ }).click();
-  await page.getByRole('button', { name: 'Add a closed day' }).click();
-  await page.getByTestId('picker-value').fill(closureDate);
-  await page.getByTestId('picker-confirm').click();
+  await pickValue(page, 'Add a closed day', closureDate);
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();

@@ -52,21 +52,16 @@ test('refuses a last day before the first', async ({
 test('keeps an edit that was made after a lost reply', async ({
   organisation,
   page,
+  phone,
   screens,
 }) => {
   const passenger = await organisation.createPassenger();
   await screens.openDetail(passenger);
   await screens.getRow('Plan an absence').click();
-  await page.route(
-    '**/absences',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await phone.loseReplies('POST /passengers/*/absences');
   await screens.getButton('Save').click();
   await expect(screens.getText('could not be reached')).toBeVisible();
+  await phone.restoreRequests();
 
   await page.getByRole('radio', { name: 'Afternoon' }).click();
   await screens.getButton('Save').click();
@@ -93,4 +88,21 @@ test('removes an absence', async ({ organisation, screens }) => {
 
   await expect(screens.getRow('Remove the absence')).toBeHidden();
   expect((await screens.fetchPassenger(passenger)).plannedAbsences).toEqual([]);
+});
+
+test('a tap beside an edited absence asks before discarding it', async ({
+  organisation,
+  page,
+  screens,
+}) => {
+  await screens.openDetail(await organisation.createPassenger());
+  await screens.getRow('Plan an absence').click();
+  await page.getByRole('radio', { name: 'Morning' }).click();
+  await page.getByLabel('Note (optional)').fill('Hospital stay');
+
+  await page.getByRole('dialog').click({ position: { x: 200, y: 100 } });
+  await screens.getButton('Keep editing').click();
+
+  await expect(page.getByLabel('Note (optional)')).toBeInViewport();
+  await expect(page.getByLabel('Note (optional)')).toHaveValue('Hospital stay');
 });

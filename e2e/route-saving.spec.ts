@@ -143,10 +143,7 @@ test('a retry after a lost reply stores one route, with later edits', async ({
   phone,
 }) => {
   await editor.startRoute('Hillside');
-  await page.route('**/routes', async route => {
-    await route.fetch();
-    await route.abort();
-  });
+  await phone.loseReplies('POST /routes');
   await editor.pressSave();
   await expect(page.getByRole('alert')).toContainText('could not be reached');
   await phone.restoreRequests();

@@ -1,3 +1,4 @@
+import { readData, withId } from '../dev/api/client';
 import { centre } from '../dev/api/sample-data';
 import { createNorthRoadRoute, test } from './support/route-test';
 import { expect } from './support/test';
@@ -55,6 +56,44 @@ test('asks for a pin for each home without coordinates', async ({
   }
 
   await editor.expectStops(['48 Alder Street', '12 Birch Lane']);
+});
+
+test("saves a pinned home in the passenger's profile", async ({
+  editor,
+  organisation,
+  page,
+}) => {
+  const passenger = await organisation.createPassenger({
+    homeCoordinates: undefined,
+  });
+  await editor.startRoute('Hillside');
+  await editor.addHomes([passenger]);
+  await page.getByLabel('Address or coordinates').fill('42.36, -71.1');
+  await editor.pressButton('Use these coordinates');
+  await editor.pressButton('Use this place');
+
+  await expect
+    .poll(() =>
+      readData(organisation.api.GET('/passengers/{id}', withId(passenger.id))),
+    )
+    .toMatchObject({
+      homeAddress: passenger.homeAddress,
+      homeCoordinates: { lat: 42.36, lng: -71.1 },
+    });
+});
+
+test('closes the place picker after the user agrees to discard the address', async ({
+  editor,
+  page,
+}) => {
+  await editor.startRoute('Hillside');
+  await editor.openPlacePicker();
+  await page.getByLabel('Address the driver sees').fill('7 Chapel Close');
+
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await editor.pressButton('Discard');
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('names the passengers whose homes were not placed', async ({

@@ -1,10 +1,9 @@
 import { readData } from '../../dev/api/client';
 import type { AlertKind } from '../../src/core/api.generated';
+import { getButton, pickValue } from '../support/controls';
 import {
   deactivateDriver,
-  getButton,
   getInstantFromNow,
-  pickValue,
   reportPosition,
 } from '../support/dispatch';
 import { expect, test } from '../support/test';

@@ -1,8 +1,7 @@
+import { getButton, pickValue } from '../support/controls';
 import {
-  getButton,
   getInstantFromNow,
   openBoardTrip,
-  pickValue,
   reportPosition,
 } from '../support/dispatch';
 import { expect, test } from '../support/test';

@@ -1,9 +1,5 @@
-import {
-  chooseOption,
-  getButton,
-  pickValue,
-  recordRefusedEvent,
-} from '../support/dispatch';
+import { chooseOption, getButton, pickValue } from '../support/controls';
+import { recordRefusedEvent } from '../support/dispatch';
 import { expect, test } from '../support/test';
 
 test('list states', async ({ captureScreen, organisation, page, phone, t }) => {

@@ -9,6 +9,7 @@ import { createLocalFile } from '../../dev/api/local-file';
 import type { SeededOrganisation } from '../../dev/api/organisation';
 import { projectDirectory } from '../../dev/stack/paths';
 import type { DeviceSetup } from '../../dev/stand-ins/device-state';
+import { getVisibleText, pickValue } from './controls';
 import { test as base } from './test';
 
 /** Regions of the face model's demo photos. They are model-labelled. */
@@ -72,7 +73,7 @@ class PassengerScreens {
   }
 
   getText(text: string): Locator {
-    return this.page.getByText(text).filter({ visible: true }).last();
+    return getVisibleText(this.page, text);
   }
 
   async openList(setup?: DeviceSetup): Promise<void> {
@@ -87,10 +88,8 @@ class PassengerScreens {
     await this.getRow(passenger.name).click();
   }
 
-  async pickDate(label: string, date: string): Promise<void> {
-    await this.getButton(label).click();
-    await this.page.getByTestId('picker-value').fill(date);
-    await this.page.getByTestId('picker-confirm').click();
+  pickDate(label: string, date: string): Promise<void> {
+    return pickValue(this.page, label, date);
   }
 
   fetchPassenger({ id }: Passenger): Promise<Passenger> {

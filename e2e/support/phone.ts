@@ -80,6 +80,14 @@ export class Phone {
     return this.stubRequests(pattern, error, status);
   }
 
+  /** Lets the server apply matching requests, then drops the connection. */
+  loseReplies(pattern: RequestPattern): Promise<void> {
+    return this.interceptRequests(pattern, async route => {
+      await route.fetch();
+      await route.abort();
+    });
+  }
+
   /** Answers with `json`, for a state that the server reaches only with time. */
   stubRequests(
     pattern: RequestPattern,

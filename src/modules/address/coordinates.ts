@@ -1,6 +1,6 @@
 import type { Coordinates } from '../../core/api.generated';
 
-export type ParsedCoordinates =
+type ParsedCoordinates =
   | { kind: 'valid'; coordinates: Coordinates }
   | { kind: 'outOfRange' }
   | { kind: 'notCoordinates' };

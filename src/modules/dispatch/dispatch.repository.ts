@@ -15,7 +15,7 @@ import { type Download, downloadFile } from '../../core/download';
 export type CandidateTrip =
   operations['listTripConflicts']['parameters']['query'];
 
-export interface TripPassengerIds {
+interface TripPassengerIds {
   tripId: string;
   passengerId: string;
 }

@@ -1,15 +1,15 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useApi } from '../../core/api.context';
 import type { Passenger } from '../../core/api.generated';
 import { queryKeys } from '../../core/query-keys';
 import {
   type Confirmation,
   useConfirm,
   useInvalidatePlan,
-  useShareDownload,
   useToast,
 } from '../../shared/hooks';
-import { downloadCards } from './credential.repository';
+import { updatePassenger } from './passenger.repository';
 
 /** Returns the function that shows a saved passenger at once, before the list is fetched again. */
 export function useCachePassenger(): (saved: Passenger) => void {
@@ -35,7 +35,7 @@ interface ConfirmedChange {
   onError?: (error: unknown) => void;
 }
 
-export interface PassengerAction {
+interface PassengerAction {
   runAction: () => Promise<void>;
   isRunning: boolean;
 }
@@ -68,29 +68,17 @@ export function useConfirmedChange(change: ConfirmedChange): PassengerAction {
   };
 }
 
-interface CardSharing {
-  shareCards: (passengers: Passenger[]) => void;
-  isSharing: boolean;
-}
-
-export function useShareCards(): CardSharing {
+/** Returns the function that saves a passenger's home. A failure is shown in a toast. */
+export function useSaveHome(): (passenger: Passenger) => void {
   const { t } = useTranslation();
-  const { shareDownload, isSharing } = useShareDownload();
-  return {
-    isSharing,
-    shareCards: passengers =>
-      shareDownload({
-        download: api =>
-          downloadCards(
-            api,
-            passengers.map(passenger => passenger.id),
-          ),
-        title: t('passenger.card.fileTitle', {
-          count: passengers.length,
-          name: passengers[0]?.name,
-        }),
-        extension: 'pdf',
-        passengers,
-      }),
-  };
+  const api = useApi();
+  const { showFailure } = useToast();
+  const cachePassenger = useCachePassenger();
+  return useMutation({
+    mutationFn: ({ id, homeAddress, homeCoordinates }: Passenger) =>
+      updatePassenger(api, id, { homeAddress, homeCoordinates }),
+    onSuccess: cachePassenger,
+    onError: (_, { name }) =>
+      showFailure(t('passenger.homeNotSaved', { name })),
+  }).mutate;
 }

@@ -3,11 +3,10 @@ import {
   type UseMutationResult,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { useApi } from '../../core/api.context';
 import type { Route } from '../../core/api.generated';
 import { queryKeys } from '../../core/query-keys';
-import { useInvalidatePlan } from '../../shared/hooks';
+import { useIdempotentCreation, useInvalidatePlan } from '../../shared/hooks';
 import { usePassengers } from '../passenger';
 import {
   convertToRequest,
@@ -32,7 +31,7 @@ export function useSaveRoute(): UseMutationResult<Route, Error, SaveRequest> {
   const queryClient = useQueryClient();
   const invalidatePlan = useInvalidatePlan();
   const { refetch: refetchPassengers } = usePassengers();
-  const hasAttemptedCreation = useRef(false);
+  const createIdempotently = useIdempotentCreation();
 
   const rebaseOnLatest = async (draft: RouteDraft): Promise<RouteDraft> => {
     const [latest, { data: passengers = [] }] = await Promise.all([
@@ -46,19 +45,17 @@ export function useSaveRoute(): UseMutationResult<Route, Error, SaveRequest> {
     );
   };
 
-  const storeDraft = async (draft: RouteDraft): Promise<Route> => {
+  const storeDraft = (draft: RouteDraft): Promise<Route> => {
     const { id, updatedAt } = draft;
     const request = convertToRequest(draft);
     if (updatedAt) {
       return replaceRoute(api, id, { ...request, updatedAt });
     }
-    const isRetry = hasAttemptedCreation.current;
-    hasAttemptedCreation.current = true;
-    const created = await createRoute(api, { ...request, id });
-    // If an earlier attempt arrived, `created` lacks the edits made since.
-    return isRetry
-      ? replaceRoute(api, id, { ...request, updatedAt: created.updatedAt })
-      : created;
+    return createIdempotently(
+      () => createRoute(api, { ...request, id }),
+      stored =>
+        replaceRoute(api, id, { ...request, updatedAt: stored.updatedAt }),
+    );
   };
 
   return useMutation({
@@ -80,6 +77,6 @@ export function useDeleteRoute(): UseMutationResult<void, Error, string> {
   const invalidatePlan = useInvalidatePlan();
   return useMutation({
     mutationFn: routeId => deleteRoute(api, routeId),
-    onSuccess: invalidatePlan,
+    onSettled: invalidatePlan,
   });
 }

@@ -35,7 +35,9 @@ export function EmptyState({
         </AppText>
       )}
       {action && <Button {...action} style={styles.action} />}
-      {secondaryAction && <Button variant="text" {...secondaryAction} />}
+      {secondaryAction && (
+        <Button variant="text" isCompact {...secondaryAction} />
+      )}
     </View>
   );
 }

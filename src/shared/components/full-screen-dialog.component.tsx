@@ -5,7 +5,9 @@ import {
   useEffect,
   useEffectEvent,
   useId,
+  useState,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   BackHandler,
   Keyboard,
@@ -13,7 +15,9 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { DialogContext, useConfirmDiscard, useDialog } from '../hooks';
 import { useRegisterDialog } from './dialog-host.component';
+import { IconButton } from './icon-button.component';
 
 interface FullScreenDialogProps {
   label: string;
@@ -30,8 +34,15 @@ export function FullScreenDialog({
 }: FullScreenDialogProps): ReactElement {
   // The portal's host sets no keys, so a dialog would inherit the state of the one it replaces.
   const key = useId();
+  const confirmDiscard = useConfirmDiscard();
+  const [hasChanges, setHasChanges] = useState(false);
+  const requestClose = async (): Promise<void> => {
+    if (!hasChanges || (await confirmDiscard())) {
+      onClose();
+    }
+  };
   useEffect(() => Keyboard.dismiss(), []);
-  useAndroidBackButton(onClose);
+  useAndroidBackButton(requestClose);
   useRegisterDialog();
   return (
     <Portal>
@@ -41,13 +52,23 @@ export function FullScreenDialog({
         aria-modal
         // React Native's View does not translate `aria-modal`.
         accessibilityViewIsModal
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={requestClose}
         aria-label={label}
         style={StyleSheet.absoluteFill}
       >
-        {children}
+        <DialogContext value={{ hasChanges, setHasChanges, requestClose }}>
+          {children}
+        </DialogContext>
       </View>
     </Portal>
+  );
+}
+
+export function DialogCloseButton(): ReactElement {
+  const { t } = useTranslation();
+  const { requestClose } = useDialog();
+  return (
+    <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
   );
 }
 

@@ -49,5 +49,6 @@ export * from './text-field.component';
 export * from './timezone-field.component';
 export * from './toast-host.component';
 export * from './touchable.component';
+export * from './upload-progress.component';
 export * from './viewfinder.component';
 export * from './weekday-field.component';

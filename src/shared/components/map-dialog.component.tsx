@@ -4,7 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MapProps } from '../../platform/map';
 import { usePlatform } from '../../platform/platform.context';
 import { spacing } from '../theme';
-import { FullScreenDialog } from './full-screen-dialog.component';
+import {
+  DialogCloseButton,
+  FullScreenDialog,
+} from './full-screen-dialog.component';
 import { IconButton } from './icon-button.component';
 import { Screen } from './screen.component';
 
@@ -24,7 +27,6 @@ export function MapDialog({
   onClose,
   ...mapProps
 }: TitledMapProps & { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { Map } = usePlatform();
   // Refitting to a moving vehicle would undo the user's own pan and zoom.
   const [initialFocusPoints] = useState(focusPoints);
@@ -34,13 +36,7 @@ export function MapDialog({
         title={title}
         subtitle={subtitle}
         hasBackButton={false}
-        actions={
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            onPress={onClose}
-          />
-        }
+        actions={<DialogCloseButton />}
       >
         <Map {...mapProps} focusPoints={initialFocusPoints} isInteractive />
       </Screen>

@@ -4,12 +4,14 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDialog } from '../hooks';
 import { createUseStyles, radii, spacing } from '../theme';
 import { AppText } from './app-text.component';
-import { FullScreenDialog } from './full-screen-dialog.component';
-import { IconButton } from './icon-button.component';
+import {
+  DialogCloseButton,
+  FullScreenDialog,
+} from './full-screen-dialog.component';
 import { Column, Row } from './layout.component';
 
 /** True inside a sheet, where a text input must cooperate with the sheet's keyboard handling. */
@@ -25,73 +27,85 @@ interface SheetProps {
 }
 
 const OPEN_ANIMATION = { duration: 180 };
+/** A larger title breaks words between the avatar and the close button. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 /**
  * A bottom sheet that is open while it is mounted. Its children render at the
  * root of the app, outside the screen's navigation and form contexts.
  */
-export function Sheet({
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <FullScreenDialog label={props.title} onClose={props.onClose}>
+      <SheetPanel {...props} />
+    </FullScreenDialog>
+  );
+}
+
+function SheetPanel({
   title,
   subtitle,
   leading,
   onClose,
   children,
 }: SheetProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { hasChanges } = useDialog();
 
   return (
-    <FullScreenDialog label={title} onClose={onClose}>
-      <BottomSheet
-        accessible={false}
-        enablePanDownToClose
-        animationConfigs={OPEN_ANIMATION}
-        keyboardBlurBehavior="restore"
-        topInset={insets.top + spacing.sm}
-        backdropComponent={Backdrop}
-        backgroundStyle={styles.background}
-        handleIndicatorStyle={styles.handle}
-        onClose={onClose}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Column
-            style={[
-              styles.content,
-              { paddingBottom: insets.bottom + spacing.lg },
-            ]}
-          >
-            <Row>
-              {leading}
-              <Column gap="none" isFlexible>
-                <AppText role="heading" variant="title">
-                  {title}
-                </AppText>
-                {!!subtitle && (
-                  <AppText color="textSecondary">{subtitle}</AppText>
-                )}
-              </Column>
-              <IconButton
-                icon="close"
-                label={t('common.close')}
-                onPress={onClose}
-              />
-            </Row>
-            <IsInsideSheetContext value>{children}</IsInsideSheetContext>
-          </Column>
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </FullScreenDialog>
+    <BottomSheet
+      accessible={false}
+      enablePanDownToClose={!hasChanges}
+      animationConfigs={OPEN_ANIMATION}
+      keyboardBlurBehavior="restore"
+      topInset={insets.top + spacing.sm}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onClose={onClose}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Column
+          style={[
+            styles.content,
+            { paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          <Row>
+            {leading}
+            <Column gap="none" isFlexible>
+              <AppText
+                role="heading"
+                variant="title"
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+              >
+                {title}
+              </AppText>
+              {!!subtitle && (
+                <AppText color="textSecondary">{subtitle}</AppText>
+              )}
+            </Column>
+            <DialogCloseButton />
+          </Row>
+          <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheet>
   );
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { hasChanges, requestClose } = useDialog();
   return (
     <BottomSheetBackdrop
       {...props}
       accessible={false}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
+      // Snap index 0 keeps the sheet open behind the question.
+      pressBehavior={hasChanges ? 0 : 'close'}
+      onPress={hasChanges ? requestClose : undefined}
     />
   );
 }

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import type { Weekday } from '../../core/api.generated';
+import type { RouteType, Weekday } from '../../core/api.generated';
 
 /** Dates are YYYY-MM-DD strings, as in the API. They order as strings do. */
 export const DATE_FORMAT = 'YYYY-MM-DD';
@@ -13,6 +13,11 @@ export const WEEKDAYS: Weekday[] = [
   'sat',
   'sun',
 ];
+
+export const DEFAULT_START_TIMES: Record<RouteType, string> = {
+  morning: '08:00',
+  afternoon: '15:30',
+};
 
 export function getDateInTimezone(
   instant: number | string,

@@ -10,7 +10,10 @@ const MIN_LATE_MINUTES = 5;
 
 export type TrackedTrip = Pick<TripSummary, 'position' | 'delayMinutes'>;
 
-export type VehicleStatus =
+export type Vehicle = TrackedTrip &
+  Pick<TripSummary, 'id' | 'state' | 'driverName'>;
+
+type VehicleStatus =
   'noPosition' | 'outdated' | 'noEstimate' | 'onTime' | 'late';
 
 function isCurrent(position: DriverPosition, now: number): boolean {

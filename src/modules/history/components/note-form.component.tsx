@@ -5,16 +5,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, ErrorBanner, FormTextField } from '../../../shared/components';
+import { useDialogDiscardGuard } from '../../../shared/hooks';
 import { createFieldRules } from '../../../shared/i18n/field-rules';
 
 interface NoteFormProps {
   label: string;
   hint: string;
   submitLabel: string;
-  /** The text of an earlier, unsaved attempt. */
-  initialText: string;
-  /** Reports each edit, so that the text outlives the sheet. */
-  onTextChange: (text: string) => void;
+
   /** A rejection is shown in the form, which keeps its text. */
   saveNote: (text: string) => Promise<void>;
 }
@@ -24,15 +22,15 @@ export function NoteForm({
   label,
   hint,
   submitLabel,
-  initialText,
-  onTextChange,
+
   saveNote,
 }: NoteFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
-    defaultValues: { text: initialText },
+    defaultValues: { text: '' },
     resolver: zodResolver(z.object({ text: createFieldRules(t).requiredText })),
   });
+  useDialogDiscardGuard(form.formState.isDirty);
   const saving = useMutation({ mutationFn: saveNote });
   return (
     <>
@@ -42,7 +40,6 @@ export function NoteForm({
         label={label}
         hint={hint}
         multiline
-        onChange={event => onTextChange(event.nativeEvent.text)}
       />
       <ErrorBanner error={saving.error} />
       <Button

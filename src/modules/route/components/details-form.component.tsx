@@ -3,14 +3,19 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import type { RouteType } from '../../../core/api.generated';
 import {
   Button,
   Field,
   FormTextField,
+  routeTypeAppearances,
   SegmentedControl,
 } from '../../../shared/components';
+import { useDialogDiscardGuard } from '../../../shared/hooks';
 import { createFieldRules } from '../../../shared/i18n/field-rules';
 import type { RouteDraft } from '../domain/route-draft';
+
+const ROUTE_TYPES: RouteType[] = ['morning', 'afternoon'];
 
 interface DetailsFormProps {
   draft: RouteDraft;
@@ -22,15 +27,16 @@ export function DetailsForm({
   onSubmit,
 }: DetailsFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: { name: draft.name, type: draft.type },
     resolver: zodResolver(
       z.object({
         name: createFieldRules(t).requiredName,
-        type: z.enum(['morning', 'afternoon']),
+        type: z.enum(ROUTE_TYPES),
       }),
     ),
   });
+  useDialogDiscardGuard(formState.isDirty);
   const { field: type } = useController({ control, name: 'type' });
   const submitDetails = handleSubmit(details => onSubmit(details));
   return (
@@ -48,14 +54,11 @@ export function DetailsForm({
         hint={t(`route.details.${type.value}Hint`)}
       >
         <SegmentedControl
-          choices={[
-            { value: 'morning', label: t('route.type.morning'), icon: 'sunny' },
-            {
-              value: 'afternoon',
-              label: t('route.type.afternoon'),
-              icon: 'home',
-            },
-          ]}
+          choices={ROUTE_TYPES.map(value => ({
+            value,
+            label: t(`route.type.${value}`),
+            icon: routeTypeAppearances[value].icon,
+          }))}
           value={type.value}
           onChange={type.onChange}
         />

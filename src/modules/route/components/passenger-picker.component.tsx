@@ -5,9 +5,9 @@ import {
   Avatar,
   Button,
   CardList,
+  DialogCloseButton,
   EmptyState,
   FullScreenDialog,
-  IconButton,
   OptionRow,
   QueryPlaceholder,
   Screen,
@@ -40,7 +40,6 @@ function PickerContent({
   draft,
   stop,
   onConfirm,
-  onClose,
 }: PassengerPickerProps & { title: string }): ReactElement {
   const { t } = useTranslation();
   const picker = usePassengerPickerViewModel(draft, stop);
@@ -55,9 +54,7 @@ function PickerContent({
       title={title}
       subtitle={stop?.label ?? t('route.picker.homesHint')}
       hasBackButton={false}
-      actions={
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-      }
+      actions={<DialogCloseButton />}
       footer={
         hasCandidates && (
           <Button

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Passenger } from '../../../core/api.generated';
 import type { QueryState } from '../../../shared/components';
 import { filterByQuery } from '../../../shared/domain/search';
+import { useDialogDiscardGuard } from '../../../shared/hooks';
 import { usePassengers } from '../../passenger';
 import type { DraftStop } from '../domain/draft-stops';
-import type { RouteDraft } from '../domain/route-draft';
+import { listStops, type RouteDraft } from '../domain/route-draft';
 import { usePassengerLookup } from '../use-passenger-lookup.hook';
 
 interface PassengerPickerViewModel {
@@ -29,7 +30,12 @@ export function usePassengerPickerViewModel(
   const passengers = usePassengers();
   const findPassengers = usePassengerLookup();
   const [query, setQuery] = useState('');
-  const [selectedIds, setSelectedIds] = useState(stop?.passengerIds ?? []);
+  const initialIds = stop?.passengerIds ?? [];
+  const [selectedIds, setSelectedIds] = useState(initialIds);
+  useDialogDiscardGuard(
+    selectedIds.length !== initialIds.length ||
+      selectedIds.some(id => !initialIds.includes(id)),
+  );
 
   const stopByPassengerId = new Map(
     draft.homeStops.flatMap(homeStop =>
@@ -70,7 +76,9 @@ export function usePassengerPickerViewModel(
       !stop && !passenger.homeCoordinates && t('route.picker.notOnMap'),
       currentStop &&
         currentStop !== stop &&
-        t('route.picker.atStop', { label: currentStop.label }),
+        t('route.picker.atStop', {
+          stopNumber: listStops(draft).indexOf(currentStop) + 1,
+        }),
       otherRoute && t('route.picker.onRoute', { name: otherRoute }),
     ]
       .filter(Boolean)

@@ -10,6 +10,7 @@ import {
   Column,
   Icon,
   IconBadge,
+  routeTypeAppearances,
   Row,
 } from '../../../shared/components';
 import { useFormatter } from '../../../shared/hooks';
@@ -37,14 +38,11 @@ export function RouteCard({
   const passengers = findPassengers(
     route.stops.flatMap(stop => stop.passengerIds),
   );
-  const isMorning = route.type === 'morning';
+
   return (
     <Card onPress={onPress}>
       <Row>
-        <IconBadge
-          icon={isMorning ? 'sunny' : 'home'}
-          tone={isMorning ? 'warning' : 'primary'}
-        />
+        <IconBadge {...routeTypeAppearances[route.type]} />
         <Column gap="none" isFlexible>
           <AppText variant="heading">{route.name}</AppText>
           <AppText variant="caption" color="textSecondary">

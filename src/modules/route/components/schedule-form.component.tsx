@@ -11,9 +11,10 @@ import {
   SelectField,
   WeekdayField,
 } from '../../../shared/components';
-import { WEEKDAYS } from '../../../shared/domain/calendar';
+import { DEFAULT_START_TIMES, WEEKDAYS } from '../../../shared/domain/calendar';
+import { useDialogDiscardGuard } from '../../../shared/hooks';
 import { useDrivers } from '../../user';
-import { defaultStartTimes, type RouteDraft } from '../domain/route-draft';
+import type { RouteDraft } from '../domain/route-draft';
 
 interface ScheduleFormProps {
   draft: RouteDraft;
@@ -27,10 +28,10 @@ export function ScheduleForm({
 }: ScheduleFormProps): ReactElement {
   const { t } = useTranslation();
   const drivers = useDrivers();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: draft.schedule ?? {
       weekdays: WEEKDAYS.slice(0, 5),
-      plannedStart: defaultStartTimes[draft.type],
+      plannedStart: DEFAULT_START_TIMES[draft.type],
       driverId: '',
     },
     resolver: zodResolver(
@@ -43,6 +44,7 @@ export function ScheduleForm({
       }),
     ),
   });
+  useDialogDiscardGuard(formState.isDirty);
   const weekdays = useController({ control, name: 'weekdays' });
   const plannedStart = useController({ control, name: 'plannedStart' });
   const driverId = useController({ control, name: 'driverId' });

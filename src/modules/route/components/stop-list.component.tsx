@@ -49,7 +49,10 @@ export function StopList({
       : t('route.stop.afterStart', { duration: formatDuration(minutes) });
   };
 
-  const renderSlice = (stopIndex: number, row: ReactElement): ReactElement => (
+  const renderGroupedRow = (
+    stopIndex: number,
+    row: ReactElement,
+  ): ReactElement => (
     <View style={styles.inset}>
       <GroupedRow isFirst={stopIndex === 0} isLast={stopIndex === lastIndex}>
         {row}
@@ -58,17 +61,18 @@ export function StopList({
   );
 
   const centreIndex = isCentreFirst ? 0 : lastIndex;
-  const centreRow = renderSlice(
+  const centreCaption = t(
+    isCentreFirst ? 'route.stop.centreFirst' : 'route.stop.centreLast',
+    {
+      time:
+        draft.homeStops.length > 0
+          ? formatPlannedTime(centreIndex)
+          : t('route.stop.centre'),
+    },
+  );
+  const centreRow = renderGroupedRow(
     centreIndex,
-    <CentreRow
-      label={draft.centre.label}
-      caption={t(
-        isCentreFirst ? 'route.stop.centreFirst' : 'route.stop.centreLast',
-        {
-          time: formatPlannedTime(centreIndex),
-        },
-      )}
-    />,
+    <CentreRow label={draft.centre.label} caption={centreCaption} />,
   );
 
   return (
@@ -78,7 +82,7 @@ export function StopList({
       renderItem={({ item: stop, drag, isActive }) => {
         const stopIndex =
           draft.homeStops.indexOf(stop) + (isCentreFirst ? 1 : 0);
-        return renderSlice(
+        return renderGroupedRow(
           stopIndex,
           <HomeStopRow
             stop={stop}

@@ -14,7 +14,7 @@ export interface DraftStop extends Place {
   passengerIds: string[];
 }
 
-type Resident = Pick<Passenger, 'id' | 'homeAddress' | 'homeCoordinates'>;
+type PassengerHome = Pick<Passenger, 'id' | 'homeAddress' | 'homeCoordinates'>;
 
 /** The API's limit, which counts the centre. */
 export const MAX_STOP_COUNT = 100;
@@ -87,7 +87,7 @@ function findStopAt(
  * Puts each passenger on the stop at their home, which is appended if it is new.
  * `unlocated` lists those whose home is neither a stop nor a complete place.
  */
-export function addHomes<Person extends Resident>(
+export function addHomes<Person extends PassengerHome>(
   initialStops: DraftStop[],
   passengers: Person[],
 ): { stops: DraftStop[]; unlocated: Person[] } {

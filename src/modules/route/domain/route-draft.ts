@@ -7,6 +7,7 @@ import type {
   RouteType,
   StopInput,
 } from '../../../core/api.generated';
+import { DEFAULT_START_TIMES } from '../../../shared/domain/calendar';
 import { createStop, type DraftStop } from './draft-stops';
 import { planRoute } from './route-plan';
 
@@ -21,11 +22,6 @@ export interface RouteDraft {
   homeStops: DraftStop[];
   schedule?: RouteSchedule;
 }
-
-export const defaultStartTimes: Record<RouteType, string> = {
-  morning: '08:00',
-  afternoon: '15:30',
-};
 
 /** The API's limit for `plannedOffsetMinutes`. */
 const MAX_OFFSET_MINUTES = 10_080;
@@ -72,7 +68,7 @@ export function createReturnDraft(outbound: Route, name: string): RouteDraft {
     homeStops: homeStops.map(copyStop).reverse(),
     schedule: schedule && {
       ...schedule,
-      plannedStart: defaultStartTimes[type],
+      plannedStart: DEFAULT_START_TIMES[type],
     },
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Button,
+  DialogCloseButton,
   FullScreenDialog,
   IconButton,
   Screen,
@@ -64,11 +65,7 @@ function PickerContent({
               onPress={onClear}
             />
           )}
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            onPress={onClose}
-          />
+          <DialogCloseButton />
         </>
       }
       footer={

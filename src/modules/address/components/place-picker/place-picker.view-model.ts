@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { Coordinates, Place } from '../../../../core/api.generated';
 import { usePlatform } from '../../../../platform/platform.context';
-import { usePermission, useToast } from '../../../../shared/hooks';
+import {
+  useDialogDiscardGuard,
+  usePermission,
+  useToast,
+} from '../../../../shared/hooks';
 
 /** An imported address has no coordinates until someone puts it on the map. */
 export interface PartialPlace {
@@ -54,6 +58,11 @@ export function usePlacePickerViewModel({
   // Apart from the pin, so that the map does not move under a tap.
   const [focusPoint, setFocusPoint] = useState(initialValue.coordinates);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  useDialogDiscardGuard(
+    address !== initialValue.address ||
+      pin?.lat !== initialValue.coordinates?.lat ||
+      pin?.lng !== initialValue.coordinates?.lng,
+  );
 
   const showMap = (): void => {
     Keyboard.dismiss();

@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { AddressImportReport } from '../../../../core/api.generated';
 import type { ScreenProps } from '../../../../navigation/route-params';
 import {
-  AppText,
   Banner,
   Button,
-  Column,
   EmptyState,
   ErrorBanner,
-  ProgressBar,
   Screen,
   ScrollBody,
   StatRow,
+  UploadProgress,
 } from '../../../../shared/components';
 import { useAddressImportViewModel } from './address-import.view-model';
 
@@ -28,36 +26,34 @@ export function AddressImportScreen({
   return (
     <Screen
       title={t('address.import.title')}
+      subtitle={fileName}
       footer={
         <>
           {isImporting && (
-            <Column gap="sm">
-              <AppText variant="heading">{fileName}</AppText>
-              <ProgressBar fraction={uploadedFraction} label={progressLabel} />
-              <AppText color="textSecondary" aria-live="polite">
-                {progressLabel}
-              </AppText>
-            </Column>
+            <UploadProgress fraction={uploadedFraction} label={progressLabel} />
           )}
           <ErrorBanner error={viewModel.error} />
           {report && (
             <Button label={t('common.done')} onPress={navigation.goBack} />
           )}
-          <Button
-            label={t(
-              report ? 'address.import.chooseAnother' : 'address.import.choose',
-            )}
-            icon="document-outline"
-            variant={report ? 'outline' : 'primary'}
-            isLoading={isImporting}
-            onPress={viewModel.chooseFile}
-          />
+          {!isImporting && (
+            <Button
+              label={t(
+                report
+                  ? 'address.import.chooseAnother'
+                  : 'address.import.choose',
+              )}
+              icon="document-outline"
+              variant={report ? 'outline' : 'primary'}
+              onPress={viewModel.chooseFile}
+            />
+          )}
         </>
       }
     >
       <ScrollBody>
         {report ? (
-          <ImportResult report={report} fileName={fileName} />
+          <ImportResult report={report} />
         ) : (
           <EmptyState
             icon="map"
@@ -78,10 +74,8 @@ export function AddressImportScreen({
 
 function ImportResult({
   report: { importedCount, duplicateCount, invalidCount },
-  fileName,
 }: {
   report: AddressImportReport;
-  fileName: string | undefined;
 }): ReactElement {
   const { t } = useTranslation();
   const hasNew = importedCount > 0;
@@ -91,7 +85,6 @@ function ImportResult({
         icon={hasNew ? 'checkmark-circle' : 'information-circle'}
         tone={hasNew ? 'success' : 'neutral'}
         title={t(hasNew ? 'address.import.done' : 'address.import.nothingNew')}
-        message={fileName}
       />
       <StatRow
         stats={[

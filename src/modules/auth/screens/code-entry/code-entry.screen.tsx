@@ -39,7 +39,8 @@ export function CodeEntryScreen({
           <AppText role="heading" variant="title" isCentered>
             {t('auth.code.heading')}
           </AppText>
-          <AppText color="textSecondary" isCentered>
+          <AppText color="textSecondary" isCentered style={styles.recipient}>
+            {' '}
             {t('auth.code.sentTo', { email })}
           </AppText>
         </Column>
@@ -86,6 +87,8 @@ export function CodeEntryScreen({
 const styles = StyleSheet.create({
   content: { padding: spacing.xxl },
   introduction: { alignItems: 'center', marginBottom: spacing.sm },
+  // A long address wraps instead of overflowing the screen.
+  recipient: { alignSelf: 'stretch' },
   code: {
     fontSize: typography.display.fontSize,
     fontWeight: '800',

@@ -37,7 +37,7 @@ export function useCodeEntryViewModel(email: string): CodeEntryViewModel {
   const [errorMessage, setErrorMessage] = useState<string>();
   const [organisations, setOrganisations] = useState<OrganisationChoice[]>();
 
-  const verify = (digits: string, orgId?: string): void => {
+  const verifyDigits = (digits: string, orgId?: string): void => {
     setOrganisations(undefined);
     if (digits.length < CODE_LENGTH) {
       setErrorMessage(t('auth.code.incomplete'));
@@ -84,11 +84,11 @@ export function useCodeEntryViewModel(email: string): CodeEntryViewModel {
       setCode(digits);
       setErrorMessage(undefined);
       if (digits.length === CODE_LENGTH && digits !== code) {
-        verify(digits);
+        verifyDigits(digits);
       }
     },
-    submitCode: () => verify(code),
-    selectOrganisation: orgId => verify(code, orgId),
+    submitCode: () => verifyDigits(code),
+    selectOrganisation: orgId => verifyDigits(code, orgId),
     closeOrganisations: () => setOrganisations(undefined),
     resendCode: () =>
       codeRequest.mutate(email, {

@@ -13,28 +13,33 @@ import {
 import { useFormatter, useNow } from '../../../../shared/hooks';
 import { TripCard } from '../../../history';
 import { DriverUnavailableBanner } from '../../components/driver-unavailable-banner.component';
-import { AlertRow, AlertSheet } from './alert.component';
+import { AlertRow } from './alert-row.component';
+import { AlertSheet } from './alert-sheet.component';
 import type { BoardViewModel } from './board.view-model';
 import { FleetMap } from './fleet-map.component';
 import { OpenTripCard } from './open-trip-card.component';
 
 export function BoardList({
   board,
-  model,
+  viewModel,
 }: {
   board: Board;
-  model: BoardViewModel;
+  viewModel: BoardViewModel;
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const now = useNow(POLLING_INTERVAL_MS);
   const [selectedAlert, setSelectedAlert] = useState<Alert>();
   const { counts } = board;
-  const { isToday, openTrips, scheduledTrips } = model;
+  const { isToday, openTrips, scheduledTrips } = viewModel;
   const hasTripsOnDate = board.trips.some(trip => trip.date === board.date);
 
   const renderTripCard = (trip: TripSummary): ReactElement => (
-    <TripCard key={trip.id} trip={trip} onPress={() => model.openTrip(trip.id)}>
+    <TripCard
+      key={trip.id}
+      trip={trip}
+      onPress={() => viewModel.openTrip(trip.id)}
+    >
       {trip.needsDriver && (
         <Chip
           icon="alert-circle"
@@ -55,7 +60,7 @@ export function BoardList({
       action={{
         label: t('dispatch.board.planTrip'),
         icon: 'add',
-        onPress: model.openTripForm,
+        onPress: viewModel.openTripForm,
       }}
     />
   );
@@ -64,7 +69,7 @@ export function BoardList({
     {
       title: t('dispatch.board.needsAttention'),
       rows: [
-        ...model.alerts.map(alert => (
+        ...viewModel.alerts.map(alert => (
           <AlertRow
             key={alert.key}
             alert={alert}
@@ -85,7 +90,7 @@ export function BoardList({
           key={trip.id}
           trip={trip}
           now={now}
-          onPress={() => model.openTrip(trip.id)}
+          onPress={() => viewModel.openTrip(trip.id)}
         />
       )),
     },
@@ -95,7 +100,7 @@ export function BoardList({
     },
     {
       title: t('dispatch.board.finished'),
-      rows: model.finishedTrips.map(renderTripCard),
+      rows: viewModel.finishedTrips.map(renderTripCard),
     },
   ];
 
@@ -103,7 +108,7 @@ export function BoardList({
     <>
       <CardSectionList
         sections={sections}
-        onRefresh={model.query.refetch}
+        onRefresh={viewModel.query.refetch}
         cover={
           isToday &&
           board.trips.length > 0 && (
@@ -112,14 +117,14 @@ export function BoardList({
         }
         header={
           <>
-            <StaleBanner query={model.query} />
+            <StaleBanner query={viewModel.query} />
             {!isToday && (
               <Banner
                 tone="primary"
                 icon="calendar"
                 title={formatDate(board.date)}
                 message={t('dispatch.board.backToToday')}
-                onPress={model.showToday}
+                onPress={viewModel.showToday}
               />
             )}
             {isToday && board.trips.length > 0 && (
@@ -152,8 +157,8 @@ export function BoardList({
       {selectedAlert && (
         <AlertSheet
           alert={selectedAlert}
-          onOpenTrip={() => model.openTrip(selectedAlert.tripId)}
-          onAcknowledge={() => model.acknowledgeAlert(selectedAlert)}
+          onOpenTrip={() => viewModel.openTrip(selectedAlert.tripId)}
+          onAcknowledge={() => viewModel.acknowledgeAlert(selectedAlert)}
           onClose={() => setSelectedAlert(undefined)}
         />
       )}

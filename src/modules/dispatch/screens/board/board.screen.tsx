@@ -17,13 +17,13 @@ export function BoardScreen(): ReactElement {
   const { t } = useTranslation();
   const { DateTimePicker } = usePlatform();
   const { formatDate } = useFormatter();
-  const model = useBoardViewModel();
-  const { board, query } = model;
+  const viewModel = useBoardViewModel();
+  const { board, query } = viewModel;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Screen
       title={t('common.tabs.trips')}
-      subtitle={formatDate(model.date)}
+      subtitle={formatDate(viewModel.date)}
       hasBackButton={false}
       actions={
         <>
@@ -35,13 +35,13 @@ export function BoardScreen(): ReactElement {
           <IconButton
             icon="add"
             label={t('dispatch.form.newTitle')}
-            onPress={model.openTripForm}
+            onPress={viewModel.openTripForm}
           />
         </>
       }
     >
       {board?.setup.hasTrip ? (
-        <BoardList board={board} model={model} />
+        <BoardList board={board} viewModel={viewModel} />
       ) : (
         <ScrollBody onRefresh={query.refetch}>
           <StaleBanner query={query} />
@@ -55,11 +55,11 @@ export function BoardScreen(): ReactElement {
       {isPickerOpen && (
         <DateTimePicker
           mode="date"
-          value={model.date}
+          value={viewModel.date}
           onCancel={() => setIsPickerOpen(false)}
           onConfirm={date => {
             setIsPickerOpen(false);
-            model.selectDate(date);
+            viewModel.selectDate(date);
           }}
         />
       )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Place, TripSummary } from '../../../../core/api.generated';
 import { ExpandableMap, Marker } from '../../../../shared/components';
-import { useVehicleMarkers } from '../../components/vehicle-status.component';
+import { useVehicleMarkers } from '../../components/vehicle-markers.component';
 
 interface FleetMapProps {
   centre: Place | undefined;

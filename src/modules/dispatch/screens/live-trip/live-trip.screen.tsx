@@ -21,7 +21,7 @@ import { filterByStatus, listRiders } from '../../../../shared/domain/rider';
 import { useFormatter, useNow } from '../../../../shared/hooks';
 import { useTrip } from '../../../history';
 import { DriverUnavailableBanner } from '../../components/driver-unavailable-banner.component';
-import { useVehicleMarkers } from '../../components/vehicle-status.component';
+import { useVehicleMarkers } from '../../components/vehicle-markers.component';
 import { listCurrentEtas } from '../../domain/vehicle-status';
 import { DriverCard } from './driver-card.component';
 import { useLiveTripViewModel } from './live-trip.view-model';
@@ -49,7 +49,7 @@ function LiveTrip({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTimeOfDay } = useFormatter();
-  const model = useLiveTripViewModel(trip);
+  const viewModel = useLiveTripViewModel(trip);
   const now = useNow(POLLING_INTERVAL_MS);
   const etas = listCurrentEtas(trip, now);
   // The driver may serve the stops in any order. The first ETA names their choice.
@@ -64,7 +64,7 @@ function LiveTrip({
     ...useVehicleMarkers([trip], now),
   ];
   const riders = listRiders(trip);
-  const strandedRiders =
+  const ridersStillOnBoard =
     trip.state === 'Cancelled' ? filterByStatus(riders, 'PickedUp') : [];
   const isScheduled = trip.state === 'Scheduled';
 
@@ -76,12 +76,12 @@ function LiveTrip({
         <IconButton
           icon="ellipsis-horizontal"
           label={t('common.moreActions')}
-          onPress={() => model.setDialog({ kind: 'menu' })}
+          onPress={() => viewModel.setDialog({ kind: 'menu' })}
         />
       }
       footer={
         <>
-          {model.isBusy && (
+          {viewModel.isBusy && (
             <Banner
               tone="primary"
               icon="hourglass"
@@ -92,14 +92,14 @@ function LiveTrip({
             <Button
               label={t('dispatch.trip.changePlan')}
               icon="create-outline"
-              onPress={model.openForm}
+              onPress={viewModel.openForm}
             />
           ) : (
             <Button
               label={t('dispatch.trip.openRecord')}
               icon="document-text-outline"
               variant={trip.isOpen ? 'outline' : 'primary'}
-              onPress={model.openRecord}
+              onPress={viewModel.openRecord}
             />
           )}
         </>
@@ -119,14 +119,14 @@ function LiveTrip({
           <>
             <StaleBanner query={query} />
             {trip.needsDriver && <DriverUnavailableBanner trip={trip} />}
-            {strandedRiders.map(rider => (
+            {ridersStillOnBoard.map(rider => (
               <Banner
                 key={rider.id}
                 tone="danger"
                 title={t('dispatch.trip.stillOnBoard', { name: rider.name })}
                 message={t('dispatch.trip.stillOnBoardHint')}
                 onPress={() =>
-                  model.setDialog({ kind: 'closure', passenger: rider })
+                  viewModel.setDialog({ kind: 'closure', passenger: rider })
                 }
               />
             ))}
@@ -145,7 +145,7 @@ function LiveTrip({
                 stop={stop}
                 etas={etas}
                 onRiderPress={rider =>
-                  model.setDialog({ kind: 'riderMenu', rider })
+                  viewModel.setDialog({ kind: 'riderMenu', rider })
                 }
               />
             )),
@@ -157,12 +157,12 @@ function LiveTrip({
               label={t('dispatch.passenger.add')}
               icon="person-add"
               variant="tinted"
-              onPress={() => model.setDialog({ kind: 'addition' })}
+              onPress={() => viewModel.setDialog({ kind: 'addition' })}
             />
           )
         }
       />
-      <TripDialogs trip={trip} model={model} />
+      <TripDialogs trip={trip} viewModel={viewModel} />
     </Screen>
   );
 }

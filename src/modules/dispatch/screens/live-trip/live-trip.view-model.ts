@@ -27,8 +27,6 @@ export interface LiveTripViewModel {
   dialog: TripDialog | undefined;
   isBusy: boolean;
   passengerChanges: PassengerChanges;
-  /** The unsaved note for closing a record, by passenger id. It outlives the sheet. */
-  closureDrafts: Map<string, string>;
   setDialog: (dialog: TripDialog | undefined) => void;
   openForm: () => void;
   openRecord: () => void;
@@ -47,7 +45,6 @@ export function useLiveTripViewModel(trip: Trip): LiveTripViewModel {
   const { shareDownload, isSharing } = useShareDownload();
   const cacheSavedTrip = useCacheSavedTrip();
   const [dialog, setDialog] = useState<TripDialog>();
-  const [closureDrafts] = useState(() => new Map<string, string>());
   const passengerChanges = usePassengerChanges(trip, passenger =>
     setDialog({ kind: 'stopChoice', passenger }),
   );
@@ -88,7 +85,6 @@ export function useLiveTripViewModel(trip: Trip): LiveTripViewModel {
     dialog,
     isBusy: isSharing || cancellation.isPending || passengerChanges.isSaving,
     passengerChanges,
-    closureDrafts,
     setDialog,
     openForm: () => navigation.navigate('TripForm', { tripId }),
     openRecord: () => navigation.navigate('TripRecord', { tripId }),

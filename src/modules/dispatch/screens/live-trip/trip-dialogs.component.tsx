@@ -13,24 +13,24 @@ import { RiderMenu, TripMenu } from './trip-menus.component';
 
 export function TripDialogs({
   trip,
-  model,
+  viewModel,
 }: {
   trip: Trip;
-  model: LiveTripViewModel;
+  viewModel: LiveTripViewModel;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { dialog, closureDrafts, passengerChanges: changes } = model;
-  const onClose = (): void => model.setDialog(undefined);
+  const { dialog, passengerChanges: changes } = viewModel;
+  const onClose = (): void => viewModel.setDialog(undefined);
   switch (dialog?.kind) {
     case undefined:
       return null;
     case 'menu':
-      return <TripMenu trip={trip} model={model} onClose={onClose} />;
+      return <TripMenu trip={trip} viewModel={viewModel} onClose={onClose} />;
     case 'riderMenu':
       return (
         <RiderMenu
           trip={trip}
-          model={model}
+          viewModel={viewModel}
           rider={dialog.rider}
           onClose={onClose}
         />
@@ -66,9 +66,7 @@ export function TripDialogs({
             label={t('dispatch.closure.note')}
             hint={t('dispatch.closure.hint')}
             submitLabel={t('dispatch.closure.action')}
-            initialText={closureDrafts.get(dialog.passenger.id) ?? ''}
-            onTextChange={text => closureDrafts.set(dialog.passenger.id, text)}
-            saveNote={note => model.closeRecord(dialog.passenger, note)}
+            saveNote={note => viewModel.closeRecord(dialog.passenger, note)}
           />
         </Sheet>
       );

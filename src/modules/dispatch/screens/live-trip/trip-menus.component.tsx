@@ -9,39 +9,43 @@ import type { LiveTripViewModel } from './live-trip.view-model';
 
 interface MenuProps {
   trip: Trip;
-  model: LiveTripViewModel;
+  viewModel: LiveTripViewModel;
   onClose: () => void;
 }
 
-export function TripMenu({ trip, model, onClose }: MenuProps): ReactElement {
+export function TripMenu({
+  trip,
+  viewModel,
+  onClose,
+}: MenuProps): ReactElement {
   const { t } = useTranslation();
   const actions: SheetAction[] = [];
   if (trip.state === 'Scheduled') {
     actions.push({
       title: t('dispatch.passenger.add'),
       icon: 'person-add-outline',
-      onPress: () => model.setDialog({ kind: 'addition' }),
+      onPress: () => viewModel.setDialog({ kind: 'addition' }),
     });
   }
   if (trip.isOpen) {
     actions.push({
       title: t('dispatch.trip.changeDriver'),
       icon: 'swap-horizontal',
-      onPress: model.openForm,
+      onPress: viewModel.openForm,
     });
   }
   actions.push({
     title: t('dispatch.trip.print'),
     subtitle: t('dispatch.trip.printHint'),
     icon: 'print-outline',
-    onPress: model.printManifest,
+    onPress: viewModel.printManifest,
   });
   if (trip.state === 'Scheduled' || trip.state === 'InProgress') {
     actions.push({
       title: t('dispatch.cancel.action'),
       icon: 'close-circle-outline',
       isDestructive: true,
-      onPress: model.cancelTrip,
+      onPress: viewModel.cancelTrip,
     });
   }
   return <ActionSheet title={trip.name} actions={actions} onClose={onClose} />;
@@ -49,7 +53,7 @@ export function TripMenu({ trip, model, onClose }: MenuProps): ReactElement {
 
 export function RiderMenu({
   trip,
-  model,
+  viewModel,
   rider,
   onClose,
 }: MenuProps & { rider: Rider }): ReactElement {
@@ -80,13 +84,13 @@ export function RiderMenu({
       {
         title: t('dispatch.passenger.move'),
         icon: 'swap-horizontal',
-        onPress: () => model.setDialog({ kind: 'move', passenger: rider }),
+        onPress: () => viewModel.setDialog({ kind: 'move', passenger: rider }),
       },
       {
         title: t('dispatch.passenger.remove'),
         icon: 'person-remove-outline',
         isDestructive: true,
-        onPress: () => model.passengerChanges.removePassenger(rider),
+        onPress: () => viewModel.passengerChanges.removePassenger(rider),
       },
     );
   }
@@ -94,7 +98,7 @@ export function RiderMenu({
     actions.push({
       title: t('dispatch.closure.action'),
       icon: 'checkmark-done',
-      onPress: () => model.setDialog({ kind: 'closure', passenger: rider }),
+      onPress: () => viewModel.setDialog({ kind: 'closure', passenger: rider }),
     });
   }
   return (

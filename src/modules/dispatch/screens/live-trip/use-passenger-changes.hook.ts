@@ -22,7 +22,7 @@ interface Change {
   kind: 'added' | 'moved' | 'removed';
   passenger: NamedPassenger;
   /** Resolves to the changed trip, or to undefined when the user declines. */
-  apply: () => Promise<Trip | undefined>;
+  applyChange: () => Promise<Trip | undefined>;
 }
 
 /** `onStopRequired` is called for an added passenger whose home is not on the map. */
@@ -38,7 +38,7 @@ export function usePassengerChanges(
   const cacheSavedTrip = useCacheSavedTrip();
 
   const saving = useMutation({
-    mutationFn: (change: Change) => change.apply(),
+    mutationFn: (change: Change) => change.applyChange(),
     onSuccess: (saved, { kind, passenger }) => {
       if (saved) {
         cacheSavedTrip(saved);
@@ -124,13 +124,13 @@ export function usePassengerChanges(
       saving.mutate({
         kind: 'added',
         passenger,
-        apply: () => applyAddition(passenger, stopId),
+        applyChange: () => applyAddition(passenger, stopId),
       }),
     movePassenger: (passenger, tripId) =>
       saving.mutate({
         kind: 'moved',
         passenger,
-        apply: () =>
+        applyChange: () =>
           addPassenger(
             api,
             { tripId, passengerId: passenger.id },
@@ -141,7 +141,7 @@ export function usePassengerChanges(
       saving.mutate({
         kind: 'removed',
         passenger,
-        apply: () => applyRemoval(passenger),
+        applyChange: () => applyRemoval(passenger),
       }),
   };
 }

@@ -49,11 +49,11 @@ export function TripForm({
 }: TripFormOptions & { title: string }): ReactElement {
   const { routes, drivers, trip } = options;
   const { t } = useTranslation();
-  const model = useTripFormViewModel(options);
-  const routeField = useFieldBinding(model.control, 'routeId');
-  const driverField = useFieldBinding(model.control, 'driverId');
-  const dateField = useFieldBinding(model.control, 'date');
-  const startField = useFieldBinding(model.control, 'plannedStart');
+  const viewModel = useTripFormViewModel(options);
+  const routeField = useFieldBinding(viewModel.control, 'routeId');
+  const driverField = useFieldBinding(viewModel.control, 'driverId');
+  const dateField = useFieldBinding(viewModel.control, 'date');
+  const startField = useFieldBinding(viewModel.control, 'plannedStart');
   const hasStarted = trip !== undefined && trip.state !== 'Scheduled';
   return (
     <Screen
@@ -61,17 +61,17 @@ export function TripForm({
       subtitle={trip?.name}
       footer={
         <>
-          <ErrorBanner error={model.error} />
+          <ErrorBanner error={viewModel.error} />
           {/* On a small screen the warning itself may be scrolled out of view. */}
-          {model.conflicts.length > 0 && (
+          {viewModel.conflicts.length > 0 && (
             <AppText variant="label" color="warning" isCentered>
               {t('dispatch.form.conflict.summary')}
             </AppText>
           )}
           <Button
             label={t(trip ? 'common.save' : 'dispatch.form.create')}
-            isLoading={model.isSaving}
-            onPress={model.saveTrip}
+            isLoading={viewModel.isSaving}
+            onPress={viewModel.saveTrip}
           />
         </>
       }
@@ -89,7 +89,7 @@ export function TripForm({
               description: `${t(`common.routeType.${type}`)} · ${t('common.stopCount', { count: stops.length })}`,
               leading: <IconBadge {...routeTypeAppearances[type]} size={40} />,
             }))}
-            onChange={model.selectRoute}
+            onChange={viewModel.selectRoute}
           />
         )}
         <SelectField
@@ -111,6 +111,7 @@ export function TripForm({
               {...dateField}
               mode="date"
               label={t('dispatch.form.date')}
+              onChange={viewModel.selectDate}
             />
             <DateTimeField
               {...startField}
@@ -120,7 +121,7 @@ export function TripForm({
             />
           </>
         )}
-        <TripWarnings model={model} hasStarted={hasStarted} />
+        <TripWarnings viewModel={viewModel} hasStarted={hasStarted} />
       </ScrollBody>
     </Screen>
   );

@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { useApi } from '../../../../core/api.context';
 import type {
@@ -14,11 +14,19 @@ import type {
   User,
 } from '../../../../core/api.generated';
 import type { QueryState } from '../../../../shared/components';
-import { useDiscardGuard, useToast, useToday } from '../../../../shared/hooks';
+import {
+  useDiscardGuard,
+  useIdempotentCreation,
+  useInvalidatePlan,
+  useTimezone,
+  useToast,
+  useToday,
+} from '../../../../shared/hooks';
 import { useCacheSavedTrip, useConflicts } from '../../dispatch.queries';
 import { createTrip, updateTrip } from '../../dispatch.repository';
 import {
-  getRouteDefaults,
+  getDefaultDriverId,
+  getDefaultStart,
   getTripUpdate,
   getTripValues,
   type TripValues,
@@ -41,12 +49,14 @@ export interface TripFormViewModel {
   isSaving: boolean;
   error: unknown;
   selectRoute: (routeId: string) => void;
+  selectDate: (date: string) => void;
   saveTrip: () => void;
 }
 
 function getInitialValues(
   { routes, drivers, trip, routeId, date }: TripFormOptions,
   today: string,
+  timezone: string,
 ): TripValues {
   if (trip) {
     return getTripValues(trip);
@@ -56,7 +66,8 @@ function getInitialValues(
   return {
     routeId: route?.id ?? '',
     date: date ?? today,
-    ...getRouteDefaults(route, drivers),
+    driverId: getDefaultDriverId(route, drivers),
+    plannedStart: getDefaultStart(route, date ?? today, Date.now(), timezone),
   };
 }
 
@@ -69,9 +80,14 @@ export function useTripFormViewModel(
   const navigation = useNavigation();
   const toast = useToast();
   const today = useToday();
+  const timezone = useTimezone();
   const cacheSavedTrip = useCacheSavedTrip();
-  const [initialValues] = useState(() => getInitialValues(options, today));
-  const [tripId, setTripId] = useState(() => trip?.id ?? generateUuid());
+  const invalidatePlan = useInvalidatePlan();
+  const createIdempotently = useIdempotentCreation();
+  const [initialValues] = useState(() =>
+    getInitialValues(options, today, timezone),
+  );
+  const [tripId, setTripId] = useState(() => trip?.id ?? createUuid());
   const form = useForm<TripValues>({
     defaultValues: initialValues,
     resolver: zodResolver(
@@ -97,53 +113,62 @@ export function useTripFormViewModel(
       : undefined,
   );
 
-  const createNewTrip = async (values: TripValues): Promise<Trip> => {
-    const created = await createTrip(api, { ...values, id: tripId });
-    // An earlier attempt may have been stored, with earlier values, though its reply was lost.
-    const update = getTripUpdate(created, values);
-    return Object.keys(update).length > 0
-      ? updateTrip(api, tripId, update)
-      : created;
-  };
-
   const saving = useMutation({
     mutationFn: (values: TripValues) =>
       trip
         ? updateTrip(api, tripId, getTripUpdate(initialValues, values))
-        : createNewTrip(values),
-    onSuccess: saved => {
-      cacheSavedTrip(saved);
-      toast.showSuccess(
-        t('dispatch.form.assigned', {
-          trip: saved.name,
-          name: saved.driverName,
-        }),
-      );
-      releaseGuard();
-      navigation.dispatch(
-        trip
-          ? StackActions.pop()
-          : StackActions.replace('LiveTrip', { tripId }),
-      );
-    },
+        : createIdempotently(
+            () => createTrip(api, { ...values, id: tripId }),
+            stored => updateTrip(api, tripId, getTripUpdate(stored, values)),
+          ),
+    onSuccess: cacheSavedTrip,
+    onError: invalidatePlan,
   });
 
-  const selectRoute = (routeId: string): void => {
-    if (routeId === form.getValues('routeId')) {
-      return;
-    }
-    // A stored trip cannot change its route, so another route is another trip.
-    setTripId(generateUuid());
-    const setOptions = { shouldDirty: true, shouldValidate: isSubmitted };
-    const defaults = getRouteDefaults(
-      routes.find(({ id }) => id === routeId),
-      drivers,
+  const closeForm = (saved: Trip): void => {
+    toast.showSuccess(
+      t('dispatch.form.assigned', { trip: saved.name, name: saved.driverName }),
     );
-    form.setValue('routeId', routeId, setOptions);
-    for (const field of ['driverId', 'plannedStart'] as const) {
-      if (!touchedFields[field]) {
-        form.setValue(field, defaults[field], setOptions);
-      }
+    releaseGuard();
+    navigation.dispatch(
+      trip ? StackActions.pop() : StackActions.replace('LiveTrip', { tripId }),
+    );
+  };
+
+  const setField = (name: keyof TripValues, value: string): void =>
+    form.setValue(name, value, {
+      shouldDirty: true,
+      shouldValidate: isSubmitted,
+    });
+
+  /** Fills in the fields of a new trip that the user has not chosen. */
+  const applyDefaults = (): void => {
+    const { routeId, date } = form.getValues();
+    const route = routes.find(({ id }) => id === routeId);
+    if (!touchedFields.driverId) {
+      setField('driverId', getDefaultDriverId(route, drivers));
+    }
+    if (!touchedFields.plannedStart) {
+      setField(
+        'plannedStart',
+        getDefaultStart(route, date, Date.now(), timezone),
+      );
+    }
+  };
+
+  const selectRoute = (routeId: string): void => {
+    if (routeId !== form.getValues('routeId')) {
+      // A stored trip cannot change its route, so another route is another trip.
+      setTripId(createUuid());
+      setField('routeId', routeId);
+      applyDefaults();
+    }
+  };
+
+  const selectDate = (date: string): void => {
+    setField('date', date);
+    if (!trip) {
+      applyDefaults();
     }
   };
 
@@ -157,6 +182,9 @@ export function useTripFormViewModel(
     isSaving: saving.isPending,
     error: saving.error,
     selectRoute,
-    saveTrip: form.handleSubmit(values => saving.mutate(values)),
+    selectDate,
+    saveTrip: form.handleSubmit(values =>
+      saving.mutate(values, { onSuccess: closeForm }),
+    ),
   };
 }

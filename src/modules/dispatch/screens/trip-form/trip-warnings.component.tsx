@@ -7,13 +7,13 @@ import { useOrganisation } from '../../../user';
 import type { TripFormViewModel } from './trip-form.view-model';
 
 interface TripWarningsProps {
-  model: TripFormViewModel;
+  viewModel: TripFormViewModel;
   hasStarted: boolean;
 }
 
 /** What is doubtful about the trip in the form. None of it blocks a save. */
 export function TripWarnings({
-  model: { values, conflicts, conflictQuery },
+  viewModel: { values, conflicts, conflictQuery },
   hasStarted,
 }: TripWarningsProps): ReactElement {
   const { t } = useTranslation();

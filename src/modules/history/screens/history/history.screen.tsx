@@ -23,11 +23,11 @@ export function HistoryScreen(): ReactElement {
   const navigation = useNavigation();
   const { formatDate } = useFormatter();
   const today = useToday();
-  const model = useHistoryViewModel();
-  const { query, filter } = model;
+  const viewModel = useHistoryViewModel();
+  const { query, filter } = viewModel;
   const [isExportOpen, setIsExportOpen] = useState(false);
 
-  const sections = [...model.tripsByDate].map(([date, trips]) => ({
+  const sections = [...viewModel.tripsByDate].map(([date, trips]) => ({
     title: formatDate(
       date,
       getYear(date) === getYear(today) ? 'long' : 'medium',
@@ -45,10 +45,10 @@ export function HistoryScreen(): ReactElement {
     if (query.data === undefined) {
       return <QueryPlaceholder query={query} />;
     }
-    if (model.hasNextPage) {
+    if (viewModel.hasNextPage) {
       return undefined;
     }
-    return model.isFiltered ? (
+    return viewModel.isFiltered ? (
       <EmptyState
         icon="search"
         title={t('history.list.noMatchTitle')}
@@ -56,7 +56,7 @@ export function HistoryScreen(): ReactElement {
         action={{
           label: t('history.filter.clear'),
           variant: 'tinted',
-          onPress: () => model.setFilter({}),
+          onPress: () => viewModel.setFilter({}),
         }}
       />
     ) : (
@@ -91,23 +91,23 @@ export function HistoryScreen(): ReactElement {
         header={
           <>
             <StaleBanner query={query} />
-            <FilterBar filter={filter} onChange={model.setFilter} />
+            <FilterBar filter={filter} onChange={viewModel.setFilter} />
           </>
         }
         placeholder={renderPlaceholder()}
         footer={
-          model.hasNextPage && (
+          viewModel.hasNextPage && (
             <Button
               label={t('history.list.showEarlier')}
               variant="text"
-              isLoading={model.isLoadingNextPage}
-              onPress={model.loadNextPage}
+              isLoading={viewModel.isLoadingNextPage}
+              onPress={viewModel.loadNextPage}
             />
           )
         }
         onRefresh={query.refetch}
         // After a failure only the button retries, so that a dead network causes no request loop.
-        onEndReached={query.error ? undefined : model.loadNextPage}
+        onEndReached={query.error ? undefined : viewModel.loadNextPage}
       />
       {isExportOpen && (
         <RideExportSheet

@@ -3,20 +3,21 @@ import { useTranslation } from 'react-i18next';
 import type { Trip } from '../../../../core/api.generated';
 import { SelectField, Sheet } from '../../../../shared/components';
 import { NoteForm } from '../../components/note-form.component';
-import type { Correction } from './trip-record.view-model';
+import { useCorrection } from './use-correction.hook';
 
 const WHOLE_TRIP = '';
 
 export function CorrectionSheet({
   trip,
-  correction,
+  onClose,
 }: {
   trip: Trip;
-  correction: Correction;
+  onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const correction = useCorrection(trip.id, onClose);
   return (
-    <Sheet title={t('history.note.title')} onClose={correction.closeSheet}>
+    <Sheet title={t('history.note.title')} onClose={onClose}>
       <SelectField
         label={t('history.note.subject')}
         options={[
@@ -35,8 +36,6 @@ export function CorrectionSheet({
         label={t('history.note.text')}
         hint={t('history.note.hint')}
         submitLabel={t('history.note.save')}
-        initialText={correction.getText()}
-        onTextChange={correction.setText}
         saveNote={correction.saveNote}
       />
     </Sheet>

@@ -28,13 +28,13 @@ const actionAppearances: Record<EventAction, { icon: IconName; tone: Tone }> = {
 interface EventRowProps {
   trip: Trip;
   event: VerificationEvent;
-  onShowPlace: () => void;
+  onShowPosition: () => void;
 }
 
 export function EventRow({
   trip,
   event,
-  onShowPlace,
+  onShowPosition,
 }: EventRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
@@ -94,7 +94,7 @@ export function EventRow({
             name: event.passengerName,
             time: formatTime(event.at),
           })}
-          onPress={onShowPlace}
+          onPress={onShowPosition}
         />
       )}
     </Row>

@@ -31,7 +31,7 @@ export function RecordSummary({
         ? t(`history.record.${field}`, { time: formatTime(trip[field]) })
         : [],
   );
-  const missedRiders =
+  const pendingRiders =
     trip.state === 'Completed'
       ? filterByStatus(listRiders(trip), 'Pending')
       : [];
@@ -75,11 +75,11 @@ export function RecordSummary({
           )}
         </Row>
       </Card>
-      {missedRiders.length > 0 && (
+      {pendingRiders.length > 0 && (
         <Banner
           tone="danger"
           title={t('common.notPickedUp')}
-          message={formatList(missedRiders.map(({ name }) => name))}
+          message={formatList(pendingRiders.map(({ name }) => name))}
         />
       )}
       {flaggedEvents.length > 0 && (

@@ -45,8 +45,8 @@ function RecordContent({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { correction, isExporting, exportRecord } =
-    useTripRecordViewModel(trip);
+  const { isExporting, exportRecord } = useTripRecordViewModel(trip);
+  const [isNoteOpen, setIsNoteOpen] = useState(false);
   const [mappedEvent, setMappedEvent] = useState<VerificationEvent>();
   const riders = listRiders(trip);
   return (
@@ -59,7 +59,7 @@ function RecordContent({
             label={t('history.note.add')}
             variant="outline"
             style={styles.button}
-            onPress={correction.openSheet}
+            onPress={() => setIsNoteOpen(true)}
           />
           <Button
             label={t('history.export.csv')}
@@ -100,14 +100,14 @@ function RecordContent({
                 key={event.id}
                 trip={trip}
                 event={event}
-                onShowPlace={() => setMappedEvent(event)}
+                onShowPosition={() => setMappedEvent(event)}
               />
             )),
           },
         ]}
       />
-      {correction.isOpen && (
-        <CorrectionSheet trip={trip} correction={correction} />
+      {isNoteOpen && (
+        <CorrectionSheet trip={trip} onClose={() => setIsNoteOpen(false)} />
       )}
       {mappedEvent && (
         <EventMap

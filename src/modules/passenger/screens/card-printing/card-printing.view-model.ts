@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import type { Passenger } from '../../../../core/api.generated';
 import { filterByQuery } from '../../../../shared/domain/search';
-import { useShareCards } from '../../passenger.mutations';
 import { usePassengers } from '../../passenger.queries';
+import { useShareCards } from '../../use-share-cards.hook';
 
 /** The API's limit for one PDF. */
 export const MAX_CARD_COUNT = 1000;

@@ -3,14 +3,21 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { useApi } from '../../../../core/api.context';
 import type {
   AbsencePeriod,
+  Passenger,
   PlannedAbsence,
 } from '../../../../core/api.generated';
-import { useToast, useToday } from '../../../../shared/hooks';
+import {
+  useDialogDiscardGuard,
+  useIdempotentCreation,
+  useInvalidatePlan,
+  useToast,
+  useToday,
+} from '../../../../shared/hooks';
 import { createFieldRules } from '../../../../shared/i18n/field-rules';
 import { useCachePassenger } from '../../passenger.mutations';
 import { createAbsence, deleteAbsence } from '../../passenger.repository';
@@ -30,11 +37,6 @@ interface AbsenceFormViewModel {
   saveAbsence: () => void;
 }
 
-const isSameAbsence = (first: AbsenceValues, second: AbsenceValues): boolean =>
-  (['startDate', 'endDate', 'period', 'note'] as const).every(
-    key => first[key] === second[key],
-  );
-
 export function useAbsenceFormViewModel(
   passengerId: string,
   onSaved: () => void,
@@ -44,7 +46,9 @@ export function useAbsenceFormViewModel(
   const today = useToday();
   const toast = useToast();
   const cachePassenger = useCachePassenger();
-  const [id] = useState(() => generateUuid());
+  const invalidatePlan = useInvalidatePlan();
+  const createIdempotently = useIdempotentCreation();
+  const [id] = useState(() => createUuid());
   const form = useForm<AbsenceValues>({
     defaultValues: {
       startDate: today,
@@ -71,18 +75,19 @@ export function useAbsenceFormViewModel(
         }),
     ),
   });
+  useDialogDiscardGuard(form.formState.isDirty);
 
   const saving = useMutation({
-    mutationFn: async (values: AbsenceValues) => {
-      const saved = await createAbsence(api, passengerId, { ...values, id });
-      const stored = saved.plannedAbsences.find(absence => absence.id === id);
-      if (!stored || isSameAbsence(stored, values)) {
-        return saved;
-      }
-      // An earlier attempt stored other values, and its reply was lost.
-      await deleteAbsence(api, passengerId, id);
-      return createAbsence(api, passengerId, { ...values, id });
+    mutationFn: (values: AbsenceValues) => {
+      const storeAbsence = (): Promise<Passenger> =>
+        createAbsence(api, passengerId, { ...values, id });
+      // The API has no update for an absence.
+      return createIdempotently(storeAbsence, async () => {
+        await deleteAbsence(api, passengerId, id);
+        return storeAbsence();
+      });
     },
+    onError: invalidatePlan,
     onSuccess: saved => {
       cachePassenger(saved);
       toast.showSuccess(t('passenger.absence.saved'));

@@ -64,12 +64,12 @@ function ContactRow({ passenger, contact }: ContactProps): ReactElement {
   const navigation = useNavigation();
   const callPhone = useCallPhone();
   const { name, relationship, phone, email, account } = contact;
-  const details = [relationship, phone].filter(Boolean).join(' · ');
+
   return (
     <Column gap="none" style={styles.contact}>
       <ListRow
         title={name}
-        subtitle={[details, email].filter(Boolean).join('\n')}
+        subtitle={[relationship, phone, email].filter(Boolean).join('\n')}
         trailing={
           !!phone && (
             <IconButton

@@ -15,12 +15,10 @@ import { usePassengers } from '../../passenger.queries';
 import { AbsenceSection } from './absence-section.component';
 import { ContactSection } from './contact-section.component';
 import { CredentialSection } from './credential-section.component';
+import { NoteSection } from './note-section.component';
 import { usePassengerDetailViewModel } from './passenger-detail.view-model';
-import {
-  NoteSection,
-  ProfileCard,
-  RideSection,
-} from './profile-sections.component';
+import { ProfileCard } from './profile-card.component';
+import { RideSection } from './ride-section.component';
 
 export function PassengerDetailScreen({
   route,

@@ -21,7 +21,8 @@ import {
 } from '../../../../shared/theme';
 import { replaceQrToken } from '../../credential.repository';
 import { credentialIcons } from '../../credentials';
-import { useConfirmedChange, useShareCards } from '../../passenger.mutations';
+import { useConfirmedChange } from '../../passenger.mutations';
+import { useShareCards } from '../../use-share-cards.hook';
 
 const QR_SIZE = 180;
 

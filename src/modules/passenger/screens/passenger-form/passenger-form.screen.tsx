@@ -76,7 +76,11 @@ function PassengerForm({ passenger }: { passenger?: Passenger }): ReactElement {
           autoCorrect={false}
         />
         <SectionHeader title={t('passenger.section.rides')} />
-        <RideFields control={control} centre={viewModel.centre} />
+        <RideFields
+          control={control}
+          centre={viewModel.centre}
+          routeNames={passenger?.routes.map(({ name }) => name) ?? []}
+        />
         <SectionHeader title={t('passenger.section.contacts')} />
         <ContactFields control={control} />
         <SectionHeader title={t('passenger.section.notes')} />

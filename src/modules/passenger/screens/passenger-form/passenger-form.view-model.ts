@@ -21,7 +21,7 @@ import {
 import {
   createPassengerSchema,
   type PassengerValues,
-  toValues,
+  convertToValues,
 } from './passenger-values';
 import { useSavePassenger } from './use-save-passenger.hook';
 
@@ -51,7 +51,7 @@ export function usePassengerFormViewModel(
   const { files } = usePlatform();
   const toast = useToast();
   const describeError = useDescribeError();
-  const [initialValues] = useState(() => toValues(passenger));
+  const [initialValues] = useState(() => convertToValues(passenger));
   const [photo, setPhoto] = useState<LocalFile | null>(null);
   const form = useForm({
     defaultValues: initialValues,

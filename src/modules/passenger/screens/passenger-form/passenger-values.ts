@@ -67,7 +67,9 @@ export function createPassengerSchema(
   });
 }
 
-export function toValues(passenger: Passenger | undefined): PassengerValues {
+export function convertToValues(
+  passenger: Passenger | undefined,
+): PassengerValues {
   return {
     name: passenger?.name ?? '',
     reference: passenger?.reference ?? '',
@@ -86,7 +88,7 @@ export function toValues(passenger: Passenger | undefined): PassengerValues {
   };
 }
 
-export function toCreation({
+export function convertToCreation({
   home,
   ...fields
 }: PassengerValues): PassengerCreation {
@@ -97,7 +99,7 @@ export function toCreation({
   };
 }
 
-export function toUpdate({
+export function convertToUpdate({
   home,
   ...fields
 }: Partial<PassengerValues>): PassengerUpdate {

@@ -9,9 +9,9 @@ import {
   Banner,
   Button,
   Column,
+  DialogCloseButton,
   FullScreenDialog,
   IconBadge,
-  IconButton,
   Row,
 } from '../../../../shared/components';
 import { useToast } from '../../../../shared/hooks';
@@ -91,13 +91,7 @@ export function PhotoField({
           <CameraCapture
             title={t('passenger.photo.title')}
             hasBackButton={false}
-            actions={
-              <IconButton
-                icon="close"
-                label={t('common.close')}
-                onPress={closeCamera}
-              />
-            }
+            actions={<DialogCloseButton />}
             purpose="portrait"
             onCapture={cropCapture}
           />

@@ -4,23 +4,35 @@ import { useTranslation } from 'react-i18next';
 import type { Coordinates } from '../../../../core/api.generated';
 import {
   assistanceIcons,
+  Banner,
   Field,
   ListGroup,
   SwitchRow,
   ToggleChips,
   WeekdayField,
 } from '../../../../shared/components';
+import { useFormatter } from '../../../../shared/hooks';
 import { PlaceField } from '../../../address';
 import { ASSISTANCE_NEEDS, type PassengerValues } from './passenger-values';
 
 interface RideFieldsProps {
   control: Control<PassengerValues>;
   centre: Coordinates | undefined;
+  /** The routes that the passenger is on. */
+  routeNames: string[];
 }
 
-export function RideFields({ control, centre }: RideFieldsProps): ReactElement {
+export function RideFields({
+  control,
+  centre,
+  routeNames,
+}: RideFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { field: home } = useController({ control, name: 'home' });
+  const { formatList } = useFormatter();
+  const { field: home, fieldState: homeState } = useController({
+    control,
+    name: 'home',
+  });
   const { field: days } = useController({ control, name: 'attendanceDays' });
   const { field: assistance } = useController({ control, name: 'assistance' });
   const { field: handover } = useController({
@@ -38,6 +50,14 @@ export function RideFields({ control, centre }: RideFieldsProps): ReactElement {
         }
         onClear={() => home.onChange({ address: '' })}
       />
+      {homeState.isDirty && routeNames.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('passenger.field.stopUnchanged', {
+            routes: formatList(routeNames),
+          })}
+        />
+      )}
       <WeekdayField
         label={t('passenger.field.days')}
         hint={

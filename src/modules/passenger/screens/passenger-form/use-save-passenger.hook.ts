@@ -1,10 +1,14 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { useApi } from '../../../../core/api.context';
 import type { Passenger } from '../../../../core/api.generated';
 import type { LocalFile } from '../../../../platform/files';
 import { usePlatform } from '../../../../platform/platform.context';
+import {
+  useIdempotentCreation,
+  useInvalidatePlan,
+} from '../../../../shared/hooks';
 import { useCachePassenger } from '../../passenger.mutations';
 import {
   createPassenger,
@@ -14,8 +18,8 @@ import {
 import {
   type PassengerValues,
   selectChangedValues,
-  toCreation,
-  toUpdate,
+  convertToCreation,
+  convertToUpdate,
 } from './passenger-values';
 
 interface Submission {
@@ -37,22 +41,24 @@ export function useSavePassenger(
   const api = useApi();
   const { files } = usePlatform();
   const cachePassenger = useCachePassenger();
-  const [id] = useState(() => passengerId ?? generateUuid());
+  const invalidatePlan = useInvalidatePlan();
+  const createIdempotently = useIdempotentCreation();
+  const [id] = useState(() => passengerId ?? createUuid());
   const [hasFailedBefore, setHasFailedBefore] = useState(false);
   const [areDetailsSaved, setAreDetailsSaved] = useState(false);
 
-  // A failed attempt may have stored earlier values, so a retry overwrites every field.
-  const saveDetails = async (values: PassengerValues): Promise<Passenger> => {
-    if (passengerId) {
-      const changes = hasFailedBefore
-        ? values
-        : selectChangedValues(values, initialValues);
-      return updatePassenger(api, id, toUpdate(changes));
+  const saveDetails = (values: PassengerValues): Promise<Passenger> => {
+    if (!passengerId) {
+      return createIdempotently(
+        () => createPassenger(api, { ...convertToCreation(values), id }),
+        () => updatePassenger(api, id, convertToUpdate(values)),
+      );
     }
-    const created = await createPassenger(api, { ...toCreation(values), id });
-    return hasFailedBefore
-      ? updatePassenger(api, id, toUpdate(values))
-      : created;
+    // A failed attempt may have stored a value that has since been edited back.
+    const changes = hasFailedBefore
+      ? values
+      : selectChangedValues(values, initialValues);
+    return updatePassenger(api, id, convertToUpdate(changes));
   };
 
   const saving = useMutation({
@@ -69,7 +75,10 @@ export function useSavePassenger(
       return uploadPhoto(api, id, form);
     },
     onSuccess: cachePassenger,
-    onError: () => setHasFailedBefore(true),
+    onError: () => {
+      setHasFailedBefore(true);
+      invalidatePlan();
+    },
   });
 
   return { saving, hasPhotoFailed: saving.isError && areDetailsSaved };

@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
   Banner,
   Button,
-  Column,
   EmptyState,
-  ProgressBar,
   Screen,
   ScrollBody,
+  UploadProgress,
 } from '../../../../shared/components';
 import { ImportReport } from './import-report.component';
 import {
@@ -63,14 +61,7 @@ function ImportActions({
   const navigation = useNavigation();
   const { report, progress, chooseFile } = viewModel;
   if (progress) {
-    return (
-      <Column>
-        <AppText variant="bodyStrong" aria-live="polite" isCentered>
-          {progress.label}
-        </AppText>
-        <ProgressBar {...progress} />
-      </Column>
-    );
+    return <UploadProgress {...progress} />;
   }
   if (!report) {
     return (

@@ -72,7 +72,7 @@ export function PassengersScreen(): ReactElement {
       actions={
         <>
           <IconButton
-            icon="download-outline"
+            icon="cloud-upload-outline"
             label={t('passenger.import.title')}
             onPress={openImport}
           />

@@ -27,7 +27,7 @@ interface PlanSummaryProps {
 export function PlanSummary({ state, plan }: PlanSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormatter();
-  const { optimise, result, shorterOffer } = useOptimisation(state);
+  const { optimiseOrder, result, shorterOffer } = useOptimisation(state);
   const maxRideMinutes = useOrganisation().data?.maxRideMinutes ?? Infinity;
   const homeStopCount = state.draft.homeStops.length;
   if (homeStopCount === 0) {
@@ -44,7 +44,7 @@ export function PlanSummary({ state, plan }: PlanSummaryProps): ReactElement {
   return (
     <Column gap="sm" style={styles.summary}>
       <Row gap="sm" isWrapping>
-        <Column gap="none" style={styles.figures}>
+        <Column gap="none" style={styles.totals}>
           <AppText variant="heading">
             {formatDistance(plan.metres)} · {formatDuration(plan.totalMinutes)}
           </AppText>
@@ -62,7 +62,7 @@ export function PlanSummary({ state, plan }: PlanSummaryProps): ReactElement {
             icon="sparkles"
             variant="tinted"
             isCompact
-            onPress={optimise}
+            onPress={optimiseOrder}
           />
         )}
       </Row>
@@ -77,7 +77,7 @@ export function PlanSummary({ state, plan }: PlanSummaryProps): ReactElement {
           message={t('route.optimise.offerMessage', {
             distance: formatDistance(shorterOffer.savedMetres),
           })}
-          onPress={shorterOffer.accept}
+          onPress={shorterOffer.acceptOffer}
         />
       )}
       {plan.longestRideMinutes > maxRideMinutes && (
@@ -117,7 +117,7 @@ function ResultBanner({
           label={t('route.optimise.undo')}
           variant="text"
           isCompact
-          onPress={result.undo}
+          onPress={result.undoReordering}
           style={styles.undoButton}
         />
       }
@@ -127,7 +127,7 @@ function ResultBanner({
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  figures: { flexGrow: 1, maxWidth: '100%' },
+  totals: { flexGrow: 1, maxWidth: '100%' },
   // The banner's own padding counts towards the button's target.
   undoButton: { margin: -spacing.md },
 });

@@ -63,18 +63,13 @@ export function StopDialogs({
         <PlacePicker
           {...pickerProps}
           key={passenger.id}
-          onClose={() => editor.abandonHomes([passenger, ...remaining])}
+          onClose={() => editor.skipHomes([passenger, ...remaining])}
           title={t('route.stop.homeOf', { name: passenger.name })}
           initialValue={{
             address: passenger.homeAddress,
             coordinates: passenger.homeCoordinates,
           }}
-          onConfirm={({ address, ...homeCoordinates }) =>
-            editor.addPassengerHomes([
-              { ...passenger, homeAddress: address, homeCoordinates },
-              ...remaining,
-            ])
-          }
+          onConfirm={place => editor.locateHome(passenger, place, remaining)}
         />
       );
     }

@@ -15,14 +15,14 @@ export interface OptimisationResult {
   isReordered: boolean;
   /** Negative where nearest neighbour is longer than the order before it. */
   savedMetres: number;
-  undo: () => void;
+  undoReordering: () => void;
 }
 
-export interface Optimisation {
-  optimise: () => void;
+interface Optimisation {
+  optimiseOrder: () => void;
   /** Present from Optimise until the next change to the stops. */
   result?: OptimisationResult;
-  shorterOffer?: { savedMetres: number; accept: () => void };
+  shorterOffer?: { savedMetres: number; acceptOffer: () => void };
 }
 
 interface Reordering {
@@ -54,10 +54,13 @@ export function useOptimisation({
 }: DraftState): Optimisation {
   const [reordering, setReordering] = useState<Reordering>();
   // Deferred, so that the optimised order is drawn before the search runs.
-  const searched = useDeferredValue(reordering);
-  const shorter = useMemo(
-    () => searched && !searched.isShortened && findShorterDraft(searched),
-    [searched],
+  const deferredReordering = useDeferredValue(reordering);
+  const shorterDraft = useMemo(
+    () =>
+      deferredReordering &&
+      !deferredReordering.isShortened &&
+      findShorterDraft(deferredReordering),
+    [deferredReordering],
   );
 
   const applyReordering = (next: Reordering): void => {
@@ -69,14 +72,14 @@ export function useOptimisation({
     reordering.after.type === draft.type;
   // A second press keeps the order that Undo restores.
   const before = isCurrent ? reordering.before : draft;
-  const optimise = (): void =>
+  const optimiseOrder = (): void =>
     applyReordering({
       before,
       after: reorderDraft(before, optimiseStopOrder),
       isShortened: false,
     });
   if (!isCurrent) {
-    return { optimise };
+    return { optimiseOrder };
   }
 
   const metres = measureDraft(draft);
@@ -85,20 +88,20 @@ export function useOptimisation({
       (stop, index) => stop !== draft.homeStops[index],
     ),
     savedMetres: measureDraft(before) - metres,
-    undo: () => updateDraft({ homeStops: before.homeStops }),
+    undoReordering: () => updateDraft({ homeStops: before.homeStops }),
   };
-  if (!shorter || searched !== reordering) {
-    return { optimise, result };
+  if (!shorterDraft || deferredReordering !== reordering) {
+    return { optimiseOrder, result };
   }
   const offer = {
-    savedMetres: metres - measureDraft(shorter),
-    accept: () =>
-      applyReordering({ before, after: shorter, isShortened: true }),
+    savedMetres: metres - measureDraft(shorterDraft),
+    acceptOffer: () =>
+      applyReordering({ before, after: shorterDraft, isShortened: true }),
   };
-  const isWorthOffering = offer.savedMetres >= MIN_VISIBLE_METRES;
+  const isSavingVisible = offer.savedMetres >= MIN_VISIBLE_METRES;
   return {
-    optimise,
+    optimiseOrder,
     result,
-    shorterOffer: isWorthOffering ? offer : undefined,
+    shorterOffer: isSavingVisible ? offer : undefined,
   };
 }

@@ -12,7 +12,7 @@ import {
 } from '../../domain/route-draft';
 import { useRoutes } from '../../route.queries';
 
-export interface DraftSource {
+interface DraftSource {
   routeId?: string;
   outboundRouteId?: string;
 }
@@ -24,7 +24,7 @@ export interface DraftState {
   discardChanges: () => void;
 }
 
-export type DraftResult =
+type DraftResult =
   | ({ status: 'ready' } & DraftState)
   | { status: 'loading'; query: QueryState }
   | { status: 'centreMissing' | 'notFound' };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Passenger, Place } from '../../../../core/api.generated';
 import { useConfirm, useFormatter, useToast } from '../../../../shared/hooks';
-import { usePassengers } from '../../../passenger';
+import { usePassengers, useSaveHome } from '../../../passenger';
 import {
   addHomes,
   assignPassengers,
@@ -19,8 +19,14 @@ export interface StopActions {
   addPlace: (place: Place) => void;
   /** Changes nothing if the route would pass the stop limit. */
   addPassengerHomes: (passengers: Passenger[]) => void;
+  /** Saves `place` as the home of `passenger`, then adds their home and those of `remaining`. */
+  locateHome: (
+    passenger: Passenger,
+    place: Place,
+    remaining: Passenger[],
+  ) => void;
   /** Closes the picker for `passengers`' homes, and says that they were left out. */
-  abandonHomes: (passengers: Passenger[]) => void;
+  skipHomes: (passengers: Passenger[]) => void;
   setPlace: (stopId: string, place: Place) => void;
   setPassengers: (stopId: string, passengerIds: string[]) => void;
   reorderStop: (fromIndex: number, toIndex: number) => void;
@@ -35,6 +41,7 @@ export function useStopActions(
   const confirm = useConfirm();
   const { showFailure } = useToast();
   const { formatList } = useFormatter();
+  const saveHome = useSaveHome();
   const hasPassengers = !!usePassengers().data?.length;
   const setStops = (stops: DraftStop[]): void =>
     updateDraft({ homeStops: stops });
@@ -45,6 +52,16 @@ export function useStopActions(
       showFailure(t('route.stop.limit', { limit: MAX_STOP_COUNT }));
     }
     return isWithinLimit;
+  };
+
+  const addPassengerHomes = (passengers: Passenger[]): void => {
+    const { stops, unlocated } = addHomes(homeStops, passengers);
+    if (!checkStopLimit(stops.length)) {
+      return;
+    }
+    setStops(stops);
+    const [passenger, ...remaining] = unlocated;
+    openDialog(passenger && { kind: 'unlocatedHome', passenger, remaining });
   };
 
   return {
@@ -60,16 +77,18 @@ export function useStopActions(
         hasPassengers ? { kind: 'stopPassengers', stopId: stop.id } : undefined,
       );
     },
-    addPassengerHomes: passengers => {
-      const { stops, unlocated } = addHomes(homeStops, passengers);
-      if (!checkStopLimit(stops.length)) {
-        return;
-      }
-      setStops(stops);
-      const [passenger, ...remaining] = unlocated;
-      openDialog(passenger && { kind: 'unlocatedHome', passenger, remaining });
+
+    addPassengerHomes,
+    locateHome: (passenger, { address, lat, lng }, remaining) => {
+      const located = {
+        ...passenger,
+        homeAddress: address,
+        homeCoordinates: { lat, lng },
+      };
+      saveHome(located);
+      addPassengerHomes([located, ...remaining]);
     },
-    abandonHomes: passengers => {
+    skipHomes: passengers => {
       openDialog(undefined);
       const names = formatList(passengers.map(({ name }) => name));
       showFailure(t('route.stop.notAdded', { names }));

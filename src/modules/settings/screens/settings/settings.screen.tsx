@@ -33,7 +33,7 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             leading={<Avatar name={user.displayName} />}
             title={user.displayName}
-            subtitle={`${t(`common.role.${user.role}`)} · ${user.email}`}
+            subtitle={`${t(`common.role.${user.role}`)}\n${user.email}`}
           />
         </ListGroup>
 

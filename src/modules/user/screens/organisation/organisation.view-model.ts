@@ -86,17 +86,22 @@ export function useOrganisationViewModel(
     onSuccess: saved => {
       queryClient.setQueryData(queryKeys.organisation, saved);
       void queryClient.invalidateQueries({ queryKey: queryKeys.currentUser });
-      invalidatePlan();
-      toast.showSuccess(t('common.saved'));
-      releaseGuard();
-      navigation.goBack();
     },
+    onSettled: invalidatePlan,
   });
+
+  const closeForm = (): void => {
+    toast.showSuccess(t('common.saved'));
+    releaseGuard();
+    navigation.goBack();
+  };
 
   return {
     control: form.control,
     isSaving: saving.isPending,
     error: saving.error,
-    saveOrganisation: form.handleSubmit(values => saving.mutate(values)),
+    saveOrganisation: form.handleSubmit(values =>
+      saving.mutate(values, { onSuccess: closeForm }),
+    ),
   };
 }

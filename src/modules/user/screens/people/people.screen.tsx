@@ -80,7 +80,7 @@ export function PeopleScreen({
             leading={<Avatar name={person.displayName} size={44} />}
             title={person.displayName}
             color={person.active ? undefined : 'textMuted'}
-            subtitle={`${person.active ? t(`common.role.${person.role}`) : t('user.people.deactivated')} · ${person.email}`}
+            subtitle={`${person.active ? t(`common.role.${person.role}`) : t('user.people.deactivated')}\n${person.email}`}
             onPress={() =>
               navigation.navigate('PersonForm', { userId: person.id })
             }

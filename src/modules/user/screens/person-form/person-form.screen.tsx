@@ -6,6 +6,7 @@ import type { ScreenProps } from '../../../../navigation/route-params';
 import {
   Banner,
   Button,
+  EmptyState,
   ErrorBanner,
   Field,
   FormTextField,
@@ -27,10 +28,23 @@ export function PersonFormScreen({
   const { userId, role = 'driver' } = route.params ?? {};
   const users = useUsers();
   const person = users.data?.find(user => user.id === userId);
-  if (userId && !person) {
+  if (!userId || person) {
+    return <PersonForm person={person} initialRole={role} />;
+  }
+  if (!users.isSuccess || users.isFetching) {
     return <QueryScreen title={t('user.people.title')} query={users} />;
   }
-  return <PersonForm person={person} initialRole={role} />;
+  return (
+    <Screen title={t('user.people.title')}>
+      <ScrollBody>
+        <EmptyState
+          icon="person-remove"
+          tone="neutral"
+          title={t('user.person.missing')}
+        />
+      </ScrollBody>
+    </Screen>
+  );
 }
 
 function PersonForm({

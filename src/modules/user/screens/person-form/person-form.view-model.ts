@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { getApiError } from '../../../../core/api-error';
 import { useApi } from '../../../../core/api.context';
@@ -13,6 +13,7 @@ import {
   useConfirm,
   useDescribeError,
   useDiscardGuard,
+  useIdempotentCreation,
   useInvalidatePlan,
   useToast,
 } from '../../../../shared/hooks';
@@ -20,7 +21,7 @@ import { createFieldRules } from '../../../../shared/i18n/field-rules';
 import { ROLES } from '../../roles';
 import { createUser, updateUser } from '../../user.repository';
 
-export type PersonValues = Required<Omit<UserCreation, 'id'>>;
+type PersonValues = Required<Omit<UserCreation, 'id'>>;
 
 interface PersonFormViewModel {
   control: Control<PersonValues>;
@@ -46,9 +47,13 @@ export function usePersonFormViewModel(
   const toast = useToast();
   const describeError = useDescribeError();
   const invalidatePlan = useInvalidatePlan();
-  const [newId] = useState(() => generateUuid());
+  const createIdempotently = useIdempotentCreation();
+  const [newId] = useState(() => createUuid());
   const rules = createFieldRules(t);
   const form = useForm<PersonValues>({
+    // `values` follows a refetch, so that a cached copy never undoes a newer link or edit.
+    values: person,
+    resetOptions: { keepDirtyValues: true },
     defaultValues: person ?? {
       role: initialRole,
       displayName: '',
@@ -66,60 +71,59 @@ export function usePersonFormViewModel(
       }),
     ),
   });
-  const releaseGuard = useDiscardGuard(form.formState.isDirty);
-  const [hasFailedBefore, setHasFailedBefore] = useState(false);
-
-  const finishEditing = (message: string): void => {
-    invalidatePlan();
-    toast.showSuccess(message);
-    releaseGuard();
-    navigation.goBack();
-  };
+  const hasChanges = Object.keys(form.formState.dirtyFields).length > 0;
+  const releaseGuard = useDiscardGuard(hasChanges);
 
   const saving = useMutation({
-    mutationFn: async (values: PersonValues) => {
+    mutationFn: (values: PersonValues) => {
       const fields = {
         ...values,
         linkedPassengerIds:
           values.role === 'family' ? values.linkedPassengerIds : [],
       };
-      if (person) {
-        return updateUser(api, person.id, fields);
-      }
-      const created = await createUser(api, { ...fields, id: newId });
-      // An earlier attempt may have been stored, with earlier values, though its reply was lost.
-      return hasFailedBefore ? updateUser(api, newId, fields) : created;
+      return person
+        ? updateUser(api, person.id, fields)
+        : createIdempotently(
+            () => createUser(api, { ...fields, id: newId }),
+            () => updateUser(api, newId, fields),
+          );
     },
-    onSuccess: saved =>
-      finishEditing(
-        person
-          ? t('common.saved')
-          : t('user.person.invited', { name: saved.displayName }),
-      ),
-    onError: error => {
-      setHasFailedBefore(true);
-      if (isEmailError(error)) {
-        form.setError(
-          'email',
-          { message: describeError(error) },
-          { shouldFocus: true },
-        );
-      }
-    },
+    onSettled: invalidatePlan,
   });
 
   const activation = useMutation({
     mutationFn: (user: User) =>
       updateUser(api, user.id, { active: !user.active }),
     onSuccess: saved =>
-      finishEditing(
+      toast.showSuccess(
         t(
           saved.active ? 'user.person.reactivated' : 'user.person.deactivated',
           { name: saved.displayName },
         ),
       ),
     onError: toast.showError,
+    onSettled: invalidatePlan,
   });
+
+  const closeForm = (saved: User): void => {
+    toast.showSuccess(
+      person
+        ? t('common.saved')
+        : t('user.person.invited', { name: saved.displayName }),
+    );
+    releaseGuard();
+    navigation.goBack();
+  };
+
+  const showFieldError = (error: unknown): void => {
+    if (isEmailError(error)) {
+      form.setError(
+        'email',
+        { message: describeError(error) },
+        { shouldFocus: true },
+      );
+    }
+  };
 
   const confirmDeactivation = (user: User): Promise<boolean> =>
     confirm({
@@ -137,10 +141,15 @@ export function usePersonFormViewModel(
     control: form.control,
     isSaving: saving.isPending || activation.isPending,
     error: isEmailError(saving.error) ? null : saving.error,
-    savePerson: form.handleSubmit(values => saving.mutate(values)),
+    savePerson: form.handleSubmit(values =>
+      saving.mutate(values, { onSuccess: closeForm, onError: showFieldError }),
+    ),
     toggleActive: async () => {
       if (person && (!person.active || (await confirmDeactivation(person)))) {
-        activation.mutate(person);
+        // An edited form stays open, so that its changes can still be saved.
+        activation.mutate(person, {
+          onSuccess: hasChanges ? undefined : navigation.goBack,
+        });
       }
     },
   };

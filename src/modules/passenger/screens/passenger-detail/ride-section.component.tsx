@@ -1,61 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Passenger } from '../../../../core/api.generated';
 import {
-  AppText,
-  AssistanceChip,
-  Avatar,
-  Card,
-  Chip,
-  Column,
-  Field,
   ListGroup,
   ListRow,
   routeTypeAppearances,
-  Row,
   SectionHeader,
 } from '../../../../shared/components';
 import { useFormatter } from '../../../../shared/hooks';
-
-export function ProfileCard({
-  passenger,
-}: {
-  passenger: Passenger;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { name, reference, assistance, handoverRequired } = passenger;
-  return (
-    <Card>
-      <Row gap="lg">
-        <Avatar name={name} photoUrl={passenger.photoUrl} size={80} />
-        <Column gap="xs" isFlexible>
-          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
-            {name}
-          </AppText>
-          {!!reference && (
-            <AppText color="textSecondary">
-              {t('passenger.detail.reference', { reference })}
-            </AppText>
-          )}
-        </Column>
-      </Row>
-      {(assistance.length > 0 || handoverRequired) && (
-        <Row gap="sm" isWrapping>
-          {assistance.map(need => (
-            <AssistanceChip key={need} assistance={need} />
-          ))}
-          {handoverRequired && (
-            <Chip
-              icon="people"
-              tone="warning"
-              label={t('passenger.field.mustBeMet')}
-            />
-          )}
-        </Row>
-      )}
-    </Card>
-  );
-}
 
 export function RideSection({
   passenger,
@@ -65,6 +18,7 @@ export function RideSection({
   onEdit: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatWeekdays } = useFormatter();
   const { homeAddress, homeCoordinates, attendanceDays, routes } = passenger;
   const lacksCoordinates = homeAddress !== '' && !homeCoordinates;
@@ -94,6 +48,9 @@ export function RideSection({
             icon={routeTypeAppearances[route.type].icon}
             title={route.name}
             subtitle={t(`common.routeType.${route.type}`)}
+            onPress={() =>
+              navigation.navigate('RouteEditor', { routeId: route.id })
+            }
           />
         ))}
         {routes.length === 0 && (
@@ -104,32 +61,6 @@ export function RideSection({
           />
         )}
       </ListGroup>
-    </>
-  );
-}
-
-export function NoteSection({
-  passenger,
-}: {
-  passenger: Passenger;
-}): ReactElement | null {
-  const { t } = useTranslation();
-  const fieldNames = (['driverNote', 'notes'] as const).filter(
-    fieldName => passenger[fieldName] !== '',
-  );
-  if (fieldNames.length === 0) {
-    return null;
-  }
-  return (
-    <>
-      <SectionHeader title={t('passenger.section.notes')} />
-      <Card>
-        {fieldNames.map(fieldName => (
-          <Field key={fieldName} label={t(`passenger.field.${fieldName}`)}>
-            <AppText>{passenger[fieldName]}</AppText>
-          </Field>
-        ))}
-      </Card>
     </>
   );
 }

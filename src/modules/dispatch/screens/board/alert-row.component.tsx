@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Alert, AlertKind } from '../../../../core/api.generated';
 import {
-  ActionSheet,
   AppText,
   Column,
   Icon,
   IconButton,
   type IconName,
   Row,
-  type SheetAction,
   Touchable,
 } from '../../../../shared/components';
-import { useCallPhone, useFormatter } from '../../../../shared/hooks';
+import { useCallPhone } from '../../../../shared/hooks';
 import {
   createUseStyles,
   radii,
   spacing,
   tones,
 } from '../../../../shared/theme';
+import { useAlertText } from './use-alert-text.hook';
 
 /** `danger` marks the kinds that may leave a passenger in the vehicle. */
 const appearances: Record<
@@ -35,23 +33,6 @@ const appearances: Record<
   refusedEvent: { icon: 'ban', tone: 'warning' },
   runningLate: { icon: 'time', tone: 'warning' },
 };
-
-function useAlertText(alert: Alert): {
-  title: string;
-  context: string;
-  callLabel: string;
-} {
-  const { t } = useTranslation();
-  const { formatDuration, formatTime } = useFormatter();
-  return {
-    title: t(`dispatch.alert.${alert.kind}.title`, {
-      name: alert.passengerName,
-      duration: formatDuration(alert.minutes ?? 0),
-    }),
-    context: `${alert.tripName} · ${formatTime(alert.at)}`,
-    callLabel: t('common.call', { name: alert.contactName }),
-  };
-}
 
 export function AlertRow({
   alert,
@@ -91,57 +72,6 @@ export function AlertRow({
         />
       )}
     </Row>
-  );
-}
-
-interface AlertSheetProps {
-  alert: Alert;
-  onOpenTrip: () => void;
-  onAcknowledge: () => void;
-  onClose: () => void;
-}
-
-export function AlertSheet({
-  alert,
-  onOpenTrip,
-  onAcknowledge,
-  onClose,
-}: AlertSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const callPhone = useCallPhone();
-  const { title, context, callLabel } = useAlertText(alert);
-  const { contactPhone } = alert;
-  const callActions: SheetAction[] = contactPhone
-    ? [
-        {
-          title: callLabel,
-          subtitle: contactPhone,
-          icon: 'call',
-          onPress: () => callPhone(contactPhone),
-        },
-      ]
-    : [];
-  return (
-    <ActionSheet
-      title={title}
-      subtitle={t(`dispatch.alert.${alert.kind}.advice`)}
-      onClose={onClose}
-      actions={[
-        ...callActions,
-        {
-          title: t('dispatch.alert.openTrip'),
-          subtitle: context,
-          icon: 'bus',
-          onPress: onOpenTrip,
-        },
-        {
-          title: t('dispatch.alert.acknowledge'),
-          subtitle: t('dispatch.alert.acknowledgeHint'),
-          icon: 'checkmark-done',
-          onPress: onAcknowledge,
-        },
-      ]}
-    />
   );
 }
 
