@@ -28,7 +28,7 @@ export const rideAppearances: Record<
 };
 
 /** The one sentence that says where a passenger is. */
-export function describeWhereabouts(
+export function describeStatus(
   passenger: FamilyPassenger,
   centre: string,
   t: TFunction,

@@ -5,8 +5,8 @@ import type { Trip } from '../../core/api.generated';
 import {
   filterByStatus,
   PASSENGER_STATUSES,
-  type Rider,
-} from '../domain/rider';
+  type PassengerWithRecord,
+} from '../domain/trip-passengers';
 import { useDescribeRecord } from '../hooks';
 import { spacing, tones } from '../theme';
 import { AppText } from './app-text.component';
@@ -15,14 +15,17 @@ import { Column, Row } from './layout.component';
 import { StatRow } from './stat-row.component';
 import { statusAppearances, StatusChip } from './status-chip.component';
 
-interface RiderProps {
+interface PassengerProps {
   trip: Trip;
-  rider: Rider;
+  passenger: PassengerWithRecord;
 }
 
-export function RiderStatusChip({ trip, rider }: RiderProps): ReactElement {
+export function PassengerStatusChip({
+  trip,
+  passenger,
+}: PassengerProps): ReactElement {
   const { t } = useTranslation();
-  const { status } = rider.record;
+  const { status } = passenger.record;
   const isTripOver = trip.state === 'Completed' || trip.state === 'Cancelled';
   return (
     <StatusChip
@@ -37,36 +40,40 @@ export function RiderStatusChip({ trip, rider }: RiderProps): ReactElement {
 /** A passenger with the times and the status of their ride. */
 export function RideRow({
   trip,
-  rider,
+  passenger,
   trailing,
-}: RiderProps & { trailing?: ReactNode }): ReactElement {
-  const ride = useDescribeRecord().describeRide(rider.record);
+}: PassengerProps & { trailing?: ReactNode }): ReactElement {
+  const ride = useDescribeRecord().describeRide(passenger.record);
   return (
     <Row style={styles.row}>
-      <Avatar name={rider.name} photoUrl={rider.photoUrl} size={40} />
+      <Avatar name={passenger.name} photoUrl={passenger.photoUrl} size={40} />
       <Row gap="xs" isFlexible isWrapping>
         <Column gap="none" style={styles.text}>
-          <AppText variant="bodyStrong">{rider.name}</AppText>
+          <AppText variant="bodyStrong">{passenger.name}</AppText>
           {!!ride && (
             <AppText variant="caption" color="textSecondary">
               {ride}
             </AppText>
           )}
         </Column>
-        <RiderStatusChip trip={trip} rider={rider} />
+        <PassengerStatusChip trip={trip} passenger={passenger} />
       </Row>
       {trailing}
     </Row>
   );
 }
 
-export function StatusCountRow({ riders }: { riders: Rider[] }): ReactElement {
+export function StatusCountRow({
+  passengers,
+}: {
+  passengers: PassengerWithRecord[];
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <StatRow
       stats={PASSENGER_STATUSES.map(status => ({
         label: t(`common.status.${status}`),
-        value: filterByStatus(riders, status).length,
+        value: filterByStatus(passengers, status).length,
         color: tones[statusAppearances[status].tone].text,
       }))}
     />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FamilyPassenger } from '../../../core/api.generated';
 import { Avatar, Icon, ListGroup, ListRow } from '../../../shared/components';
-import { describeWhereabouts } from '../ride-text';
+import { describeStatus } from '../ride-text';
 
 interface PassengerPickerProps {
   passengers: FamilyPassenger[];
@@ -38,7 +38,7 @@ export function PassengerPicker({
                 />
               }
               title={passenger.name}
-              subtitle={describeWhereabouts(passenger, centreName, t)}
+              subtitle={describeStatus(passenger, centreName, t)}
               trailing={
                 <Icon
                   name={isSelected ? 'radio-button-on' : 'radio-button-off'}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AbsenceReason } from '../../../core/api.generated';
 import { Avatar, Sheet } from '../../../shared/components';
-import type { Rider } from '../../../shared/domain/rider';
+import type { PassengerWithRecord } from '../../../shared/domain/trip-passengers';
 import { useRecorder } from '../hooks/use-recorder.hook';
 import { ReasonForm } from './reason-form.component';
 
@@ -15,25 +15,25 @@ const ABSENCE_REASONS: AbsenceReason[] = [
 ];
 
 interface AbsenceSheetProps {
-  rider: Rider;
+  passenger: PassengerWithRecord;
   stopId?: string;
   onClose: () => void;
 }
 
 export function AbsenceSheet({
-  rider,
+  passenger,
   stopId,
   onClose,
 }: AbsenceSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { recordEvent } = useRecorder(rider.record.tripId);
+  const { recordEvent } = useRecorder(passenger.record.tripId);
 
   const markAbsent = async (
     absentReason: AbsenceReason,
     text: string,
   ): Promise<void> => {
     await recordEvent({
-      passengerId: rider.id,
+      passengerId: passenger.id,
       stopId,
       action: 'absent',
       method: 'manual',
@@ -46,9 +46,11 @@ export function AbsenceSheet({
 
   return (
     <Sheet
-      title={rider.name}
+      title={passenger.name}
       subtitle={t('trip.absence.question')}
-      leading={<Avatar name={rider.name} photoUrl={rider.photoUrl} size={60} />}
+      leading={
+        <Avatar name={passenger.name} photoUrl={passenger.photoUrl} size={60} />
+      }
       onClose={onClose}
     >
       <ReasonForm<AbsenceReason>

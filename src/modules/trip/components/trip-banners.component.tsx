@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import type { Trip } from '../../../core/api.generated';
 import { Banner, IconButton } from '../../../shared/components';
+import {
+  filterByStatus,
+  listTripPassengers,
+} from '../../../shared/domain/trip-passengers';
 import { useFormatter } from '../../../shared/hooks';
 import { useAppSelector } from '../../../store/hooks';
-import { filterByStatus, listRiders } from '../../../shared/domain/rider';
 import { changesRead } from '../store/trip-cache.slice';
 import { QueueBanner } from './queue-banner.component';
 
@@ -26,7 +29,7 @@ export function TripBanners({ trip }: { trip: Trip }): ReactElement {
 function CancellationBanner({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const { formatList } = useFormatter();
-  const names = filterByStatus(listRiders(trip), 'PickedUp').map(
+  const names = filterByStatus(listTripPassengers(trip), 'PickedUp').map(
     ({ name }) => name,
   );
   return (

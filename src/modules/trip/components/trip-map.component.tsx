@@ -5,8 +5,8 @@ import type { Coordinates } from '../../../core/api.generated';
 import type { MapMarker } from '../../../platform/map';
 import { usePlatform } from '../../../platform/platform.context';
 import { useStopMarkers } from '../../../shared/components';
-import { createUseStyles, radii } from '../../../shared/theme';
 import type { Itinerary } from '../../../shared/domain/itinerary';
+import { createUseStyles, radii } from '../../../shared/theme';
 import { usePosition } from '../hooks/use-position.hook';
 
 interface TripMapProps {

@@ -9,7 +9,7 @@ import {
   getDropoffPlace,
 } from '../../../shared/domain/status-transition';
 import type { StopAction } from '../../../shared/domain/stop-progress';
-import type { Rider } from '../../../shared/domain/rider';
+import type { PassengerWithRecord } from '../../../shared/domain/trip-passengers';
 
 export const MAX_FAILURE_COUNT = 3;
 export const MIN_PASSING_FACE_SCORE = 0.8;
@@ -46,7 +46,10 @@ export function isOwnCard(
   );
 }
 
-export function getFailureCount({ record }: Rider, action: StopAction): number {
+export function getFailureCount(
+  { record }: PassengerWithRecord,
+  action: StopAction,
+): number {
   return action === 'pickup'
     ? record.pickupFailureCount
     : record.dropoffFailureCount;
@@ -67,23 +70,28 @@ export function isReceiverRequired(
 
 export type CardIdentification =
   | { outcome: 'wrongPassenger' }
-  | { outcome: 'accepted' | 'alreadyAccepted' | 'notOnBoard'; rider: Rider };
+  | {
+      outcome: 'accepted' | 'alreadyAccepted' | 'notOnBoard';
+      passenger: PassengerWithRecord;
+    };
 
-/** Finds whose card was scanned, among the `riders` of a stop. */
+/** Finds whose card was scanned, among the `passengers` of a stop. */
 export function identifyCard(
-  riders: Rider[],
+  passengers: PassengerWithRecord[],
   action: StopAction,
   method: CardMethod,
   credential: string,
 ): CardIdentification {
-  const rider = riders.find(other => isOwnCard(other, method, credential));
-  if (!rider) {
+  const passenger = passengers.find(other =>
+    isOwnCard(other, method, credential),
+  );
+  if (!passenger) {
     return { outcome: 'wrongPassenger' };
   }
-  const { status } = rider.record;
+  const { status } = passenger.record;
   if (canApplyEvent(status, action)) {
-    return { outcome: 'accepted', rider };
+    return { outcome: 'accepted', passenger };
   }
   const hasBoarded = status === 'PickedUp' || status === 'DroppedOff';
-  return { outcome: hasBoarded ? 'alreadyAccepted' : 'notOnBoard', rider };
+  return { outcome: hasBoarded ? 'alreadyAccepted' : 'notOnBoard', passenger };
 }

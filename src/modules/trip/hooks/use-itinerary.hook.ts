@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Trip } from '../../../core/api.generated';
-import { useAppSelector } from '../../../store/hooks';
 import { getItinerary, type Itinerary } from '../../../shared/domain/itinerary';
+import { useAppSelector } from '../../../store/hooks';
 import { selectStopSelection } from '../store/trip.selectors';
 
 export function useItinerary(trip: Trip): Itinerary {

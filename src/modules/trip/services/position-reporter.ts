@@ -1,9 +1,9 @@
 import type { Store } from '@reduxjs/toolkit';
 import type { PositionUpdate, StopEta } from '../../../core/api.generated';
 import type { PositionFix } from '../../../platform/location';
+import { getItinerary } from '../../../shared/domain/itinerary';
 import type { StopProgress } from '../../../shared/domain/stop-progress';
 import type { RootState } from '../../../store/store';
-import { getItinerary } from '../../../shared/domain/itinerary';
 import { estimateStops, getFreshFix } from '../domain/position';
 import {
   selectOpenTrips,

@@ -7,9 +7,12 @@ import {
   findRefusal,
   getDropoffPlace,
 } from '../../../shared/domain/status-transition';
+import {
+  countOnBoard,
+  findTripPassenger,
+} from '../../../shared/domain/trip-passengers';
 import type { RootState } from '../../../store/store';
 import { getFreshFix } from '../domain/position';
-import { countOnBoard, findRider } from '../../../shared/domain/rider';
 import type { WriteRequest } from '../domain/trip-write';
 import type { EventDraft } from '../domain/verification';
 import { selectTrip, selectTrips } from '../store/trip.selectors';
@@ -26,7 +29,7 @@ export function queueStart(store: Store<RootState>, tripId: string): boolean {
   if (trip?.state !== 'Scheduled' || isAnyInProgress) {
     return false;
   }
-  queueWrite(store, trip, { kind: 'start', body: createStamp() });
+  queueWrite(store, trip, { kind: 'start', body: createWriteMetadata() });
   return true;
 }
 
@@ -35,7 +38,7 @@ export function queueEnd(store: Store<RootState>, tripId: string): boolean {
   if (trip?.state !== 'InProgress' || countOnBoard(trip) > 0) {
     return false;
   }
-  const body = { ...createStamp(), vehicleEmptyConfirmed: true };
+  const body = { ...createWriteMetadata(), vehicleEmptyConfirmed: true };
   queueWrite(store, trip, { kind: 'end', body });
   return true;
 }
@@ -47,30 +50,34 @@ export function queueEvent(
   fix: PositionFix | null,
 ): boolean {
   const trip = selectTrip(store.getState(), tripId);
-  const rider = trip && findRider(trip, draft.passengerId);
-  if (!rider || !acceptsEvents(trip)) {
+  const passenger = trip && findTripPassenger(trip, draft.passengerId);
+  if (!passenger || !acceptsEvents(trip)) {
     return false;
   }
   const freshFix = getFreshFix(fix, Date.now());
-  const stamp = createStamp();
+  const metadata = createWriteMetadata();
   const body: EventCreation = {
     ...draft,
-    clientId: draft.clientId ?? stamp.clientId,
-    at: stamp.at,
+    clientId: draft.clientId ?? metadata.clientId,
+    at: metadata.at,
     lat: freshFix?.lat ?? null,
     lng: freshFix?.lng ?? null,
     tripFetchedAt: trip.fetchedAt,
   };
   const stop = trip.stopSnapshot.find(({ id }) => id === draft.stopId);
   const place = getDropoffPlace(body, trip.type, stop?.kind);
-  if (findRefusal(rider.record, body, place, rider.handoverRequired)) {
+  if (findRefusal(passenger.record, body, place, passenger.handoverRequired)) {
     return false;
   }
-  queueWrite(store, trip, { kind: 'event', body, passengerName: rider.name });
+  queueWrite(store, trip, {
+    kind: 'event',
+    body,
+    passengerName: passenger.name,
+  });
   return true;
 }
 
-function createStamp(): { clientId: string; at: string } {
+function createWriteMetadata(): { clientId: string; at: string } {
   return { clientId: createUuid(), at: new Date().toISOString() };
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { createAppHarness } from '../../../../dev/jest/app-harness';
 import { FAKE_API_URL } from '../../../../dev/fake-server/fake-server';
+import { createAppHarness } from '../../../../dev/jest/app-harness';
 import { createApiClient } from '../../../core/api-client';
 import { createAppStore } from '../../../store/store';
 import { currentUserLoaded } from '../../auth';

@@ -1,7 +1,7 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { Trip } from '../../../core/api.generated';
-import { signedOut } from '../../auth';
 import type { StopSelection } from '../../../shared/domain/itinerary';
+import { signedOut } from '../../auth';
 import { listTripChanges, type TripChange } from '../domain/trip-change';
 import {
   isOlderCopy,

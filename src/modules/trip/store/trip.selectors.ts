@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Trip } from '../../../core/api.generated';
-import type { RootState } from '../../../store/store';
 import type { StopSelection } from '../../../shared/domain/itinerary';
+import type { RootState } from '../../../store/store';
 import { applyWrites, type TripWrite } from '../domain/trip-write';
 
 const selectUserId = (state: RootState): string | undefined =>

@@ -17,7 +17,10 @@ import {
   useStopMarkers,
 } from '../../../../shared/components';
 import { getItinerary } from '../../../../shared/domain/itinerary';
-import { filterByStatus, listRiders } from '../../../../shared/domain/rider';
+import {
+  filterByStatus,
+  listTripPassengers,
+} from '../../../../shared/domain/trip-passengers';
 import { useFormatter, useNow } from '../../../../shared/hooks';
 import { useTrip } from '../../../history';
 import { DriverUnavailableBanner } from '../../components/driver-unavailable-banner.component';
@@ -63,9 +66,9 @@ function LiveTrip({
     ...useStopMarkers(itinerary),
     ...useVehicleMarkers([trip], now),
   ];
-  const riders = listRiders(trip);
-  const ridersStillOnBoard =
-    trip.state === 'Cancelled' ? filterByStatus(riders, 'PickedUp') : [];
+  const passengers = listTripPassengers(trip);
+  const passengersStillOnBoard =
+    trip.state === 'Cancelled' ? filterByStatus(passengers, 'PickedUp') : [];
   const isScheduled = trip.state === 'Scheduled';
 
   return (
@@ -119,24 +122,26 @@ function LiveTrip({
           <>
             <StaleBanner query={query} />
             {trip.needsDriver && <DriverUnavailableBanner trip={trip} />}
-            {ridersStillOnBoard.map(rider => (
+            {passengersStillOnBoard.map(passenger => (
               <Banner
-                key={rider.id}
+                key={passenger.id}
                 tone="danger"
-                title={t('dispatch.trip.stillOnBoard', { name: rider.name })}
+                title={t('dispatch.trip.stillOnBoard', {
+                  name: passenger.name,
+                })}
                 message={t('dispatch.trip.stillOnBoardHint')}
                 onPress={() =>
-                  viewModel.setDialog({ kind: 'closure', passenger: rider })
+                  viewModel.setDialog({ kind: 'closure', passenger })
                 }
               />
             ))}
             <DriverCard trip={trip} now={now} />
-            {!isScheduled && <StatusCountRow riders={riders} />}
+            {!isScheduled && <StatusCountRow passengers={passengers} />}
           </>
         }
         sections={[
           {
-            title: `${t('common.stopCount', { count: trip.stopSnapshot.length })} · ${t('common.passengerCount', { count: riders.length })}`,
+            title: `${t('common.stopCount', { count: trip.stopSnapshot.length })} · ${t('common.passengerCount', { count: passengers.length })}`,
             rows: itinerary.stops.map(stop => (
               <StopCard
                 key={stop.key}
@@ -144,8 +149,8 @@ function LiveTrip({
                 itinerary={itinerary}
                 stop={stop}
                 etas={etas}
-                onRiderPress={rider =>
-                  viewModel.setDialog({ kind: 'riderMenu', rider })
+                onPassengerPress={passenger =>
+                  viewModel.setDialog({ kind: 'passengerMenu', passenger })
                 }
               />
             )),

@@ -4,7 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../../../core/api.context';
 import type { Trip } from '../../../../core/api.generated';
-import { filterByStatus, listRiders } from '../../../../shared/domain/rider';
+import {
+  filterByStatus,
+  listTripPassengers,
+} from '../../../../shared/domain/trip-passengers';
 import {
   useConfirm,
   useFormatter,
@@ -60,7 +63,7 @@ export function useLiveTripViewModel(trip: Trip): LiveTripViewModel {
   });
 
   const confirmCancellation = (): Promise<boolean> => {
-    const names = filterByStatus(listRiders(trip), 'PickedUp').map(
+    const names = filterByStatus(listTripPassengers(trip), 'PickedUp').map(
       ({ name }) => name,
     );
     return confirm({

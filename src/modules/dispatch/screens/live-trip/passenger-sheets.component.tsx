@@ -34,13 +34,13 @@ export function AdditionSheet({
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const query = usePassengers();
-  const riderIds = new Set(trip.passengers.map(({ id }) => id));
+  const tripPassengerIds = new Set(trip.passengers.map(({ id }) => id));
   return (
     <ChoiceSheet
       title={t('dispatch.passenger.add')}
       subtitle={t('dispatch.passenger.oneDay', { date: formatDate(trip.date) })}
       query={query}
-      items={query.data?.filter(({ id }) => !riderIds.has(id)) ?? []}
+      items={query.data?.filter(({ id }) => !tripPassengerIds.has(id)) ?? []}
       describeItem={({ name, homeAddress, photoUrl }) => ({
         label: name,
         description: homeAddress,

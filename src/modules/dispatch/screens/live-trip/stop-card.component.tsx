@@ -14,7 +14,10 @@ import {
 } from '../../../../shared/components';
 import { getInstant } from '../../../../shared/domain/calendar';
 import type { Itinerary } from '../../../../shared/domain/itinerary';
-import { listRiders, type Rider } from '../../../../shared/domain/rider';
+import {
+  listTripPassengers,
+  type PassengerWithRecord,
+} from '../../../../shared/domain/trip-passengers';
 import type { StopProgress } from '../../../../shared/domain/stop-progress';
 import { NO_ESTIMATE } from '../../../../shared/domain/travel-time';
 import { useFormatter, useTimezone } from '../../../../shared/hooks';
@@ -25,7 +28,7 @@ interface StopCardProps {
   itinerary: Itinerary;
   stop: StopProgress;
   etas: StopEta[];
-  onRiderPress: (rider: Rider) => void;
+  onPassengerPress: (passenger: PassengerWithRecord) => void;
 }
 
 /** Each passenger is listed at their home stop only, since the centre's list is everyone. */
@@ -34,14 +37,14 @@ export function StopCard({
   itinerary,
   stop,
   etas,
-  onRiderPress,
+  onPassengerPress,
 }: StopCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime } = useFormatter();
   const timezone = useTimezone();
   // `stop.statuses` would leave out those whom a cancelled trip has not picked up.
-  const riders = listRiders(trip).filter(
+  const passengers = listTripPassengers(trip).filter(
     ({ id, record }) =>
       stop.stop.passengerIds.includes(id) &&
       !!record.handoverFailedAt === stop.isDeferred,
@@ -74,15 +77,15 @@ export function StopCard({
           </View>
         )}
       </Row>
-      {riders.map(rider => (
+      {passengers.map(passenger => (
         <Touchable
-          key={rider.id}
-          onPress={() => onRiderPress(rider)}
-          style={styles.rider}
+          key={passenger.id}
+          onPress={() => onPassengerPress(passenger)}
+          style={styles.passenger}
         >
           <RideRow
             trip={trip}
-            rider={rider}
+            passenger={passenger}
             trailing={
               <Icon name="ellipsis-vertical" size={18} color="textMuted" />
             }
@@ -98,5 +101,5 @@ const useStyles = createUseStyles(colors => ({
   current: { borderColor: colors.primary },
   heading: { paddingVertical: spacing.md },
   eta: { alignItems: 'flex-end' },
-  rider: { borderTopWidth: 1, borderTopColor: colors.border },
+  passenger: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

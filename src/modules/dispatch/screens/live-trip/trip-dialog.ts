@@ -1,4 +1,4 @@
-import type { Rider } from '../../../../shared/domain/rider';
+import type { PassengerWithRecord } from '../../../../shared/domain/trip-passengers';
 
 export interface NamedPassenger {
   id: string;
@@ -8,5 +8,5 @@ export interface NamedPassenger {
 /** The sheet that is open over the live trip. */
 export type TripDialog =
   | { kind: 'menu' | 'addition' }
-  | { kind: 'riderMenu'; rider: Rider }
+  | { kind: 'passengerMenu'; passenger: PassengerWithRecord }
   | { kind: 'move' | 'stopChoice' | 'closure'; passenger: NamedPassenger };

@@ -9,7 +9,7 @@ import {
   MoveSheet,
   StopChoiceSheet,
 } from './passenger-sheets.component';
-import { RiderMenu, TripMenu } from './trip-menus.component';
+import { PassengerMenu, TripMenu } from './trip-menus.component';
 
 export function TripDialogs({
   trip,
@@ -26,12 +26,12 @@ export function TripDialogs({
       return null;
     case 'menu':
       return <TripMenu trip={trip} viewModel={viewModel} onClose={onClose} />;
-    case 'riderMenu':
+    case 'passengerMenu':
       return (
-        <RiderMenu
+        <PassengerMenu
           trip={trip}
           viewModel={viewModel}
-          rider={dialog.rider}
+          passenger={dialog.passenger}
           onClose={onClose}
         />
       );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Trip } from '../../../../core/api.generated';
 import { ActionSheet, type SheetAction } from '../../../../shared/components';
-import type { Rider } from '../../../../shared/domain/rider';
+import type { PassengerWithRecord } from '../../../../shared/domain/trip-passengers';
 import { useCallPhone } from '../../../../shared/hooks';
 import type { LiveTripViewModel } from './live-trip.view-model';
 
@@ -51,16 +51,16 @@ export function TripMenu({
   return <ActionSheet title={trip.name} actions={actions} onClose={onClose} />;
 }
 
-export function RiderMenu({
+export function PassengerMenu({
   trip,
   viewModel,
-  rider,
+  passenger,
   onClose,
-}: MenuProps & { rider: Rider }): ReactElement {
+}: MenuProps & { passenger: PassengerWithRecord }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const callPhone = useCallPhone();
-  const actions = rider.contacts.flatMap(
+  const actions = passenger.contacts.flatMap(
     ({ name, relationship, phone }): SheetAction[] =>
       phone
         ? [
@@ -77,35 +77,35 @@ export function RiderMenu({
     title: t('dispatch.passenger.openProfile'),
     icon: 'person-outline',
     onPress: () =>
-      navigation.navigate('PassengerDetail', { passengerId: rider.id }),
+      navigation.navigate('PassengerDetail', { passengerId: passenger.id }),
   });
   if (trip.state === 'Scheduled') {
     actions.push(
       {
         title: t('dispatch.passenger.move'),
         icon: 'swap-horizontal',
-        onPress: () => viewModel.setDialog({ kind: 'move', passenger: rider }),
+        onPress: () => viewModel.setDialog({ kind: 'move', passenger }),
       },
       {
         title: t('dispatch.passenger.remove'),
         icon: 'person-remove-outline',
         isDestructive: true,
-        onPress: () => viewModel.passengerChanges.removePassenger(rider),
+        onPress: () => viewModel.passengerChanges.removePassenger(passenger),
       },
     );
   }
-  if (trip.state === 'Cancelled' && rider.record.status === 'PickedUp') {
+  if (trip.state === 'Cancelled' && passenger.record.status === 'PickedUp') {
     actions.push({
       title: t('dispatch.closure.action'),
       icon: 'checkmark-done',
-      onPress: () => viewModel.setDialog({ kind: 'closure', passenger: rider }),
+      onPress: () => viewModel.setDialog({ kind: 'closure', passenger }),
     });
   }
   return (
     <ActionSheet
-      title={rider.name}
+      title={passenger.name}
       subtitle={
-        rider.addedForDay ? t('dispatch.passenger.addedForDay') : undefined
+        passenger.addedForDay ? t('dispatch.passenger.addedForDay') : undefined
       }
       actions={actions}
       onClose={onClose}

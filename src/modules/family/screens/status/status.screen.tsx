@@ -13,7 +13,7 @@ import { useFormatter } from '../../../../shared/hooks';
 import { ComingDays } from '../../components/coming-days.component';
 import { PassengerPicker } from '../../components/passenger-picker.component';
 import { Timeline } from '../../components/timeline.component';
-import { WhereaboutsCard } from '../../components/whereabouts-card.component';
+import { StatusCard } from '../../components/status-card.component';
 import { type StatusViewModel, useStatusViewModel } from './status.view-model';
 
 export function StatusScreen(): ReactElement {
@@ -74,7 +74,7 @@ function StatusContent({
           onSelect={selectPassenger}
         />
       )}
-      <WhereaboutsCard
+      <StatusCard
         passenger={passenger}
         ride={ride}
         centreName={centreName}

@@ -11,7 +11,10 @@ import {
   Row,
   TripStateChip,
 } from '../../../../shared/components';
-import { filterByStatus, listRiders } from '../../../../shared/domain/rider';
+import {
+  filterByStatus,
+  listTripPassengers,
+} from '../../../../shared/domain/trip-passengers';
 import { useFormatter } from '../../../../shared/hooks';
 
 interface RecordSummaryProps {
@@ -31,9 +34,9 @@ export function RecordSummary({
         ? t(`history.record.${field}`, { time: formatTime(trip[field]) })
         : [],
   );
-  const pendingRiders =
+  const pendingPassengers =
     trip.state === 'Completed'
-      ? filterByStatus(listRiders(trip), 'Pending')
+      ? filterByStatus(listTripPassengers(trip), 'Pending')
       : [];
   const flaggedEvents = events.filter(
     ({ flags, refusalCode }) => flags.length > 0 || refusalCode,
@@ -75,11 +78,11 @@ export function RecordSummary({
           )}
         </Row>
       </Card>
-      {pendingRiders.length > 0 && (
+      {pendingPassengers.length > 0 && (
         <Banner
           tone="danger"
           title={t('common.notPickedUp')}
-          message={formatList(pendingRiders.map(({ name }) => name))}
+          message={formatList(pendingPassengers.map(({ name }) => name))}
         />
       )}
       {flaggedEvents.length > 0 && (

@@ -14,7 +14,7 @@ import {
   StaleBanner,
   StatusCountRow,
 } from '../../../../shared/components';
-import { listRiders } from '../../../../shared/domain/rider';
+import { listTripPassengers } from '../../../../shared/domain/trip-passengers';
 import { useFormatter } from '../../../../shared/hooks';
 import { type TripRecord, useTripRecord } from '../../history.queries';
 import { CorrectionSheet } from './correction-sheet.component';
@@ -48,7 +48,7 @@ function RecordContent({
   const { isExporting, exportRecord } = useTripRecordViewModel(trip);
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   const [mappedEvent, setMappedEvent] = useState<VerificationEvent>();
-  const riders = listRiders(trip);
+  const passengers = listTripPassengers(trip);
   return (
     <Screen
       title={trip.name}
@@ -76,7 +76,7 @@ function RecordContent({
           <>
             <StaleBanner query={query} />
             <RecordSummary trip={trip} events={events} />
-            <StatusCountRow riders={riders} />
+            <StatusCountRow passengers={passengers} />
           </>
         }
         sections={[
@@ -88,8 +88,8 @@ function RecordContent({
           {
             title: t('history.record.passengers'),
             isGrouped: true,
-            rows: riders.map(rider => (
-              <RideRow key={rider.id} trip={trip} rider={rider} />
+            rows: passengers.map(passenger => (
+              <RideRow key={passenger.id} trip={trip} passenger={passenger} />
             )),
           },
           {

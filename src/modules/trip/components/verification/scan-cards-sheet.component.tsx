@@ -8,9 +8,9 @@ import {
   ProgressBar,
   Sheet,
 } from '../../../../shared/components';
-import type { StopProgress } from '../../../../shared/domain/stop-progress';
 import { countDone } from '../../../../shared/domain/itinerary';
-import { listRiders } from '../../../../shared/domain/rider';
+import type { StopProgress } from '../../../../shared/domain/stop-progress';
+import { listTripPassengers } from '../../../../shared/domain/trip-passengers';
 import { type CardMethod, identifyCard } from '../../domain/verification';
 import { Acceptance } from './acceptance.component';
 import { CardReader } from './card-reader.component';
@@ -79,14 +79,14 @@ function ContinuousScanner({
     }
     const { action } = stop;
     const card = identifyCard(
-      listRiders(trip, stop.statuses),
+      listTripPassengers(trip, stop.statuses),
       action,
       method,
       credential,
     );
     if (card.outcome === 'accepted') {
-      const passengerId = card.rider.id;
-      await acceptCheck(card.rider, {
+      const passengerId = card.passenger.id;
+      await acceptCheck(card.passenger, {
         passengerId,
         stopId: stop.stop.id,
         action,
@@ -96,7 +96,7 @@ function ContinuousScanner({
       });
     } else if (card.outcome === 'notOnBoard') {
       rejectCheck(
-        t('verification.notOnBoard.title', { name: card.rider.name }),
+        t('verification.notOnBoard.title', { name: card.passenger.name }),
         t('verification.notOnBoard.hint'),
       );
     } else if (card.outcome === 'wrongPassenger') {
@@ -111,10 +111,10 @@ function ContinuousScanner({
     return (
       <>
         <ReceiverForm
-          key={outcome.rider.id}
-          passenger={outcome.rider}
+          key={outcome.passenger.id}
+          passenger={outcome.passenger}
           onSubmit={receivedBy =>
-            acceptCheck(outcome.rider, { ...outcome.draft, receivedBy })
+            acceptCheck(outcome.passenger, { ...outcome.draft, receivedBy })
           }
         />
         <Button
@@ -129,7 +129,7 @@ function ContinuousScanner({
   return (
     <>
       {outcome?.kind === 'accepted' && (
-        <Acceptance passenger={outcome.rider} action={stop.action} />
+        <Acceptance passenger={outcome.passenger} action={stop.action} />
       )}
       {outcome?.kind === 'rejected' && (
         <Banner tone="danger" title={outcome.title} message={outcome.hint} />

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { Trip } from '../../../../core/api.generated';
 import { usePlatform } from '../../../../platform/platform.context';
 import type { StopAction } from '../../../../shared/domain/stop-progress';
-import type { Rider } from '../../../../shared/domain/rider';
+import type { PassengerWithRecord } from '../../../../shared/domain/trip-passengers';
 import {
   type EventDraft,
   isReceiverRequired,
@@ -16,14 +16,21 @@ import { useRecorder } from '../../hooks/use-recorder.hook';
 const ACCEPTANCE_DURATION_MS = 1200;
 
 export type CheckOutcome =
-  | { kind: 'accepted'; rider: Rider }
-  | { kind: 'awaitingReceiver'; rider: Rider; draft: EventDraft }
+  | { kind: 'accepted'; passenger: PassengerWithRecord }
+  | {
+      kind: 'awaitingReceiver';
+      passenger: PassengerWithRecord;
+      draft: EventDraft;
+    }
   | { kind: 'rejected'; title: string; hint: string };
 
 export interface CheckOutcomes {
   outcome: CheckOutcome | undefined;
   /** Records a check that passed, once it has the receiver that it may need. */
-  acceptCheck: (rider: Rider, draft: EventDraft) => Promise<void>;
+  acceptCheck: (
+    passenger: PassengerWithRecord,
+    draft: EventDraft,
+  ) => Promise<void>;
   rejectCheck: (title: string, hint: string) => void;
   clearOutcome: () => void;
 }
@@ -37,15 +44,17 @@ export function useCheckOutcome(trip: Trip, action: StopAction): CheckOutcomes {
 
   return {
     outcome,
-    acceptCheck: async (rider, draft) => {
-      if (!draft.receivedBy && isReceiverRequired(trip, rider, draft)) {
+    acceptCheck: async (passenger, draft) => {
+      if (!draft.receivedBy && isReceiverRequired(trip, passenger, draft)) {
         device.triggerHaptic('selection');
-        setOutcome({ kind: 'awaitingReceiver', rider, draft });
+        setOutcome({ kind: 'awaitingReceiver', passenger, draft });
       } else if (await recordEvent(draft)) {
         device.triggerHaptic('success');
         const status = t(`common.status.${RESULTING_STATUSES[action]}`);
-        AccessibilityInfo.announceForAccessibility(`${rider.name}: ${status}`);
-        setOutcome({ kind: 'accepted', rider });
+        AccessibilityInfo.announceForAccessibility(
+          `${passenger.name}: ${status}`,
+        );
+        setOutcome({ kind: 'accepted', passenger });
       }
     },
     rejectCheck: (title, hint) => {

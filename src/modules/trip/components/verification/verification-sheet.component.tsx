@@ -8,9 +8,12 @@ import {
   Button,
   Sheet,
 } from '../../../../shared/components';
-import { canApplyEvent } from '../../../../shared/domain/status-transition';
 import { getStopName } from '../../../../shared/domain/itinerary';
-import { findRider, type Rider } from '../../../../shared/domain/rider';
+import { canApplyEvent } from '../../../../shared/domain/status-transition';
+import {
+  findTripPassenger,
+  type PassengerWithRecord,
+} from '../../../../shared/domain/trip-passengers';
 import {
   MAX_FAILURE_COUNT,
   type VerificationTarget,
@@ -37,56 +40,63 @@ export function VerificationSheet({
   onClose,
 }: VerificationSheetProps): ReactElement | null {
   const { t } = useTranslation();
-  const rider = findRider(trip, target.passengerId);
+  const passenger = findTripPassenger(trip, target.passengerId);
   // The status also changes when a coordinator closes the record while the sheet is open.
   useCloseWhenDone(
-    !rider || !canApplyEvent(rider.record.status, target.action),
+    !passenger || !canApplyEvent(passenger.record.status, target.action),
     onClose,
   );
-  if (!rider) {
+  if (!passenger) {
     return null;
   }
   const stop = trip.stopSnapshot.find(({ id }) => id === target.stopId);
   const place = stop ? getStopName({ stop }) : target.dropoffLocation;
   return (
     <Sheet
-      title={rider.name}
+      title={passenger.name}
       subtitle={
         place
           ? t(`verification.place.${target.action}`, { place })
           : t(`common.action.${target.action}`)
       }
-      leading={<Avatar name={rider.name} photoUrl={rider.photoUrl} size={60} />}
+      leading={
+        <Avatar name={passenger.name} photoUrl={passenger.photoUrl} size={60} />
+      }
       onClose={onClose}
     >
-      <VerificationSteps trip={trip} rider={rider} target={target} />
+      <VerificationSteps trip={trip} passenger={passenger} target={target} />
     </Sheet>
   );
 }
 
 function VerificationSteps({
   trip,
-  rider,
+  passenger,
   target,
 }: {
   trip: Trip;
-  rider: Rider;
+  passenger: PassengerWithRecord;
   target: VerificationTarget;
 }): ReactElement {
   const { t } = useTranslation();
-  const model = useVerificationViewModel(trip, rider, target);
-  const { outcome, methods, failureCount, faceObstacle, isOverrideOffered } =
-    model;
+  const model = useVerificationViewModel(trip, passenger, target);
+  const {
+    outcome,
+    methods,
+    failureCount,
+    faceUnavailableReason,
+    isOverrideOffered,
+  } = model;
 
   if (outcome?.kind === 'accepted') {
-    return <Acceptance passenger={rider} action={target.action} />;
+    return <Acceptance passenger={passenger} action={target.action} />;
   }
   if (outcome?.kind === 'awaitingReceiver') {
     return (
       <ReceiverForm
-        passenger={rider}
+        passenger={passenger}
         onSubmit={receivedBy =>
-          model.acceptCheck(rider, { ...outcome.draft, receivedBy })
+          model.acceptCheck(passenger, { ...outcome.draft, receivedBy })
         }
       />
     );
@@ -95,7 +105,7 @@ function VerificationSteps({
     return (
       <>
         <OverrideForm
-          passenger={rider}
+          passenger={passenger}
           action={target.action}
           onSubmit={model.submitOverride}
         />
@@ -125,7 +135,8 @@ function VerificationSteps({
       message={`${attempt} ${outcome.hint}`}
     />
   );
-  const obstacle = faceObstacle && t(`verification.face.${faceObstacle}`);
+  const faceMessage =
+    faceUnavailableReason && t(`verification.face.${faceUnavailableReason}`);
   return (
     <>
       <MethodSelector
@@ -135,18 +146,22 @@ function VerificationSteps({
       />
       {isFace ? (
         <FaceCheck
-          passengerId={rider.id}
+          passengerId={passenger.id}
           isCameraGranted={methods.isCameraGranted}
           onMatch={model.checkFace}
           onUnavailable={model.reportFaceFault}
         >
-          {obstacle ? <Banner tone="warning" message={obstacle} /> : rejection}
+          {faceMessage ? (
+            <Banner tone="warning" message={faceMessage} />
+          ) : (
+            rejection
+          )}
         </FaceCheck>
       ) : (
         <>
-          {obstacle && !methods.isCameraDenied && (
+          {faceMessage && !methods.isCameraDenied && (
             <AppText variant="caption" color="textSecondary" isCentered>
-              {obstacle}
+              {faceMessage}
             </AppText>
           )}
           <CardReader
@@ -173,7 +188,7 @@ function VerificationSteps({
           onPress={() => model.setIsOverrideOpen(true)}
         />
       ) : (
-        (!isFace || faceObstacle) && (
+        (!isFace || faceUnavailableReason) && (
           <Button
             label={t('verification.noCard')}
             variant="text"

@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FaceMatch, Trip } from '../../../../core/api.generated';
+import type { PassengerWithRecord } from '../../../../shared/domain/trip-passengers';
 import { useIsOnline } from '../../../../shared/hooks';
 import { useCurrentUser } from '../../../auth';
-import type { Rider } from '../../../../shared/domain/rider';
 import {
   type CardMethod,
   type CheckMethod,
@@ -18,7 +18,8 @@ import { useRecorder } from '../../hooks/use-recorder.hook';
 import { type CheckMethods, useCheckMethods } from './use-check-methods.hook';
 import { type CheckOutcomes, useCheckOutcome } from './use-check-outcome.hook';
 
-type FaceObstacle = 'notEnrolled' | 'notOffered' | 'connection' | 'camera';
+type FaceUnavailableReason =
+  'notEnrolled' | 'notOffered' | 'connection' | 'camera';
 
 interface VerificationViewModel extends Pick<
   CheckOutcomes,
@@ -27,7 +28,7 @@ interface VerificationViewModel extends Pick<
   methods: CheckMethods;
   failureCount: number;
   /** Why a face check cannot run, or why the last one could not. */
-  faceObstacle: FaceObstacle | undefined;
+  faceUnavailableReason: FaceUnavailableReason | undefined;
   isFaceDisabled: boolean;
   isOverrideOffered: boolean;
   isOverrideOpen: boolean;
@@ -43,7 +44,7 @@ interface VerificationViewModel extends Pick<
 
 export function useVerificationViewModel(
   trip: Trip,
-  rider: Rider,
+  passenger: PassengerWithRecord,
   target: VerificationTarget,
 ): VerificationViewModel {
   const { t } = useTranslation();
@@ -61,9 +62,9 @@ export function useVerificationViewModel(
   // Camera frames arrive faster than React renders, and one scan gives one result.
   const isCardChecked = useRef(false);
 
-  const failureCount = getFailureCount(rider, target.action);
-  const getLastingFaceObstacle = (): FaceObstacle | undefined => {
-    if (!rider.faceEnrolled) {
+  const failureCount = getFailureCount(passenger, target.action);
+  const getFaceDisabledReason = (): FaceUnavailableReason | undefined => {
+    if (!passenger.faceEnrolled) {
       return 'notEnrolled';
     }
     if (!faceMatchingAvailable) {
@@ -71,10 +72,10 @@ export function useVerificationViewModel(
     }
     return isOnline ? undefined : 'connection';
   };
-  const lastingFaceObstacle = getLastingFaceObstacle();
-  const faceObstacle = lastingFaceObstacle ?? faceFault;
+  const faceDisabledReason = getFaceDisabledReason();
+  const faceUnavailableReason = faceDisabledReason ?? faceFault;
   const isFaceUnavailable =
-    faceObstacle !== undefined || methods.isCameraDenied;
+    faceUnavailableReason !== undefined || methods.isCameraDenied;
 
   const recordFailure = (
     fields: Pick<EventDraft, 'method' | 'clientId'>,
@@ -109,8 +110,8 @@ export function useVerificationViewModel(
     acceptCheck,
     methods,
     failureCount,
-    faceObstacle,
-    isFaceDisabled: lastingFaceObstacle !== undefined,
+    faceUnavailableReason,
+    isFaceDisabled: faceDisabledReason !== undefined,
     isOverrideOffered:
       failureCount >= MAX_FAILURE_COUNT ||
       methods.isCameraDenied ||
@@ -128,8 +129,8 @@ export function useVerificationViewModel(
         return;
       }
       isCardChecked.current = true;
-      if (isOwnCard(rider, method, credential)) {
-        await acceptCheck(rider, {
+      if (isOwnCard(passenger, method, credential)) {
+        await acceptCheck(passenger, {
           ...target,
           method,
           result: 'success',
@@ -142,7 +143,7 @@ export function useVerificationViewModel(
     checkFace: ({ score, faceFound }, clientId) => {
       setFaceFault(undefined);
       if (score >= MIN_PASSING_FACE_SCORE) {
-        void acceptCheck(rider, {
+        void acceptCheck(passenger, {
           ...target,
           method: 'face',
           result: 'success',
@@ -164,7 +165,7 @@ export function useVerificationViewModel(
       }
     },
     submitOverride: reason =>
-      acceptCheck(rider, {
+      acceptCheck(passenger, {
         ...target,
         method: 'manual',
         result: 'success',

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import type { Trip } from '../../../../core/api.generated';
 import { getDistanceMetres } from '../../../../shared/domain/geometry';
-import type { StopProgress } from '../../../../shared/domain/stop-progress';
-import { useConfirm, useFormatter } from '../../../../shared/hooks';
 import {
   getStopName,
   type Itinerary,
 } from '../../../../shared/domain/itinerary';
+import type { StopProgress } from '../../../../shared/domain/stop-progress';
+import { useConfirm, useFormatter } from '../../../../shared/hooks';
 import { getFreshFix, isAtStop } from '../../domain/position';
 import { useDriverServices } from '../../driver.context';
 import { useItinerary } from '../../hooks/use-itinerary.hook';

@@ -12,19 +12,19 @@ import {
   SectionHeader,
 } from '../../../../shared/components';
 import {
+  getStopName,
+  type Itinerary,
+} from '../../../../shared/domain/itinerary';
+import {
   isFinalForAction,
   type StopProgress,
 } from '../../../../shared/domain/stop-progress';
 import { NO_ESTIMATE } from '../../../../shared/domain/travel-time';
+import { listTripPassengers } from '../../../../shared/domain/trip-passengers';
 import { useFormatter } from '../../../../shared/hooks';
-import { RiderProfile } from '../../components/rider-profile.component';
+import { PassengerProfile } from '../../components/passenger-profile.component';
 import { TripBanners } from '../../components/trip-banners.component';
-import {
-  getStopName,
-  type Itinerary,
-} from '../../../../shared/domain/itinerary';
 import { estimateStops } from '../../domain/position';
-import { listRiders } from '../../../../shared/domain/rider';
 import { useOpenDirections } from '../../hooks/use-open-directions.hook';
 import { usePosition } from '../../hooks/use-position.hook';
 
@@ -47,11 +47,11 @@ export function NextStopCard({
   const { t } = useTranslation();
   const openDirections = useOpenDirections();
   const centre = trip.stopSnapshot.find(({ kind }) => kind === 'centre');
-  const riders = listRiders(trip, stop.statuses).filter(
+  const passengers = listTripPassengers(trip, stop.statuses).filter(
     ({ record }) => !isFinalForAction(record.status, stop.action),
   );
   const isGroup =
-    stop.stop.kind === 'centre' || riders.length > MAX_PROFILE_COUNT;
+    stop.stop.kind === 'centre' || passengers.length > MAX_PROFILE_COUNT;
   const { address } = stop.stop;
   return (
     <>
@@ -75,20 +75,26 @@ export function NextStopCard({
       </Row>
       <TripBanners trip={trip} />
       {isGroup
-        ? riders.length > 0 && (
+        ? passengers.length > 0 && (
             <Row isWrapping>
-              <AvatarStack people={riders} maxCount={6} />
+              <AvatarStack people={passengers} maxCount={6} />
               <AppText variant="bodyStrong" color="textSecondary">
                 {t(`trip.navigation.group.${stop.action}`, {
-                  count: riders.length,
+                  count: passengers.length,
                 })}
               </AppText>
             </Row>
           )
-        : riders.map(rider => (
-            <Fragment key={rider.id}>
-              <RiderProfile trip={trip} rider={rider} hasCareDetails />
-              {!!rider.driverNote && <Banner message={rider.driverNote} />}
+        : passengers.map(passenger => (
+            <Fragment key={passenger.id}>
+              <PassengerProfile
+                trip={trip}
+                passenger={passenger}
+                hasCareDetails
+              />
+              {!!passenger.driverNote && (
+                <Banner message={passenger.driverNote} />
+              )}
             </Fragment>
           ))}
       {stop.isDeferred && !stop.isFinal && centre && (

@@ -9,13 +9,13 @@ import {
   FormTextField,
   Sheet,
 } from '../../../../shared/components';
+import type { PassengerWithRecord } from '../../../../shared/domain/trip-passengers';
 import { createFieldRules } from '../../../../shared/i18n/field-rules';
 import { MAX_REASON_LENGTH } from '../../components/reason-form.component';
-import type { Rider } from '../../../../shared/domain/rider';
 import type { VerificationTarget } from '../../domain/verification';
 
 interface OtherLocationSheetProps {
-  rider: Rider;
+  passenger: PassengerWithRecord;
   onSubmit: (target: VerificationTarget) => void;
   onClose: () => void;
 }
@@ -26,7 +26,7 @@ export function OtherLocationSheet({
   ...formProps
 }: OtherLocationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { name, photoUrl } = formProps.rider;
+  const { name, photoUrl } = formProps.passenger;
   return (
     <Sheet
       title={name}
@@ -40,7 +40,7 @@ export function OtherLocationSheet({
 }
 
 function OtherLocationForm({
-  rider,
+  passenger,
   onSubmit,
 }: Omit<OtherLocationSheetProps, 'onClose'>): ReactElement {
   const { t } = useTranslation();
@@ -73,7 +73,7 @@ function OtherLocationForm({
         label={t('common.continue')}
         icon="arrow-forward"
         onPress={handleSubmit(values =>
-          onSubmit({ passengerId: rider.id, action: 'dropoff', ...values }),
+          onSubmit({ passengerId: passenger.id, action: 'dropoff', ...values }),
         )}
       />
     </>

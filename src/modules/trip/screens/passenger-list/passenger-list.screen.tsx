@@ -12,18 +12,18 @@ import {
   Screen,
   statusAppearances,
 } from '../../../../shared/components';
-import { spacing } from '../../../../shared/theme';
-import { AbsenceSheet } from '../../components/absence-sheet.component';
-import { RiderProfile } from '../../components/rider-profile.component';
-import { TripBanners } from '../../components/trip-banners.component';
-import { VerificationSheet } from '../../components/verification/verification-sheet.component';
 import {
   countOnBoard,
   filterByStatus,
   PASSENGER_STATUSES,
-} from '../../../../shared/domain/rider';
-import { useCallActions } from '../../hooks/use-call-actions.hook';
+} from '../../../../shared/domain/trip-passengers';
 import { useDescribeRecord } from '../../../../shared/hooks';
+import { spacing } from '../../../../shared/theme';
+import { AbsenceSheet } from '../../components/absence-sheet.component';
+import { PassengerProfile } from '../../components/passenger-profile.component';
+import { TripBanners } from '../../components/trip-banners.component';
+import { VerificationSheet } from '../../components/verification/verification-sheet.component';
+import { useCallActions } from '../../hooks/use-call-actions.hook';
 import { useRefreshTrips } from '../../trip.queries';
 import { OtherLocationSheet } from './other-location-sheet.component';
 import {
@@ -37,8 +37,8 @@ export function PassengerListScreen({ trip }: { trip: Trip }): ReactElement {
   const listCallActions = useCallActions();
   const refreshTrips = useRefreshTrips();
   const {
-    riders,
-    shownRiders,
+    passengers,
+    shownPassengers,
     filter,
     sheet,
     setFilter,
@@ -48,11 +48,11 @@ export function PassengerListScreen({ trip }: { trip: Trip }): ReactElement {
   const closeSheet = (): void => setSheet(undefined);
 
   const choices: Choice<StatusFilter>[] = [
-    { value: 'all', label: `${t('trip.passengers.all')} ${riders.length}` },
+    { value: 'all', label: `${t('trip.passengers.all')} ${passengers.length}` },
     ...PASSENGER_STATUSES.map(status => ({
       value: status,
       icon: statusAppearances[status].icon,
-      label: `${t(`common.status.${status}`)} ${filterByStatus(riders, status).length}`,
+      label: `${t(`common.status.${status}`)} ${filterByStatus(passengers, status).length}`,
     })),
   ];
 
@@ -62,8 +62,8 @@ export function PassengerListScreen({ trip }: { trip: Trip }): ReactElement {
       subtitle={`${trip.name} · ${t('trip.onBoard', { count: countOnBoard(trip) })}`}
     >
       <CardList
-        items={shownRiders}
-        getKey={rider => rider.id}
+        items={shownPassengers}
+        getKey={passenger => passenger.id}
         onRefresh={refreshTrips}
         header={
           <>
@@ -85,21 +85,23 @@ export function PassengerListScreen({ trip }: { trip: Trip }): ReactElement {
             )}
           />
         }
-        renderItem={rider => (
+        renderItem={passenger => (
           <View style={styles.row}>
-            <RiderProfile
+            <PassengerProfile
               trip={trip}
-              rider={rider}
-              caption={describeLastEvent(rider.record)}
+              passenger={passenger}
+              caption={describeLastEvent(passenger.record)}
               hasStatus
               hasCareDetails
               trailing={
-                listActions(rider).length > 0 ? (
+                listActions(passenger).length > 0 ? (
                   <IconButton
                     icon="ellipsis-horizontal"
                     tone="primary"
-                    label={t('trip.passengers.actions', { name: rider.name })}
-                    onPress={() => setSheet({ kind: 'actions', rider })}
+                    label={t('trip.passengers.actions', {
+                      name: passenger.name,
+                    })}
+                    onPress={() => setSheet({ kind: 'actions', passenger })}
                   />
                 ) : undefined
               }
@@ -109,21 +111,21 @@ export function PassengerListScreen({ trip }: { trip: Trip }): ReactElement {
       />
       {sheet?.kind === 'actions' && (
         <ActionSheet
-          title={sheet.rider.name}
-          subtitle={sheet.rider.driverNote}
+          title={sheet.passenger.name}
+          subtitle={sheet.passenger.driverNote}
           actions={[
-            ...listActions(sheet.rider),
-            ...listCallActions(sheet.rider),
+            ...listActions(sheet.passenger),
+            ...listCallActions(sheet.passenger),
           ]}
           onClose={closeSheet}
         />
       )}
       {sheet?.kind === 'absence' && (
-        <AbsenceSheet rider={sheet.rider} onClose={closeSheet} />
+        <AbsenceSheet passenger={sheet.passenger} onClose={closeSheet} />
       )}
       {sheet?.kind === 'otherLocation' && (
         <OtherLocationSheet
-          rider={sheet.rider}
+          passenger={sheet.passenger}
           onSubmit={target => setSheet({ kind: 'verification', target })}
           onClose={closeSheet}
         />

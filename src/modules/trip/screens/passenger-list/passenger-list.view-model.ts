@@ -5,50 +5,53 @@ import type { SheetAction } from '../../../../shared/components';
 import { canApplyEvent } from '../../../../shared/domain/status-transition';
 import {
   filterByStatus,
-  listRiders,
-  type Rider,
-} from '../../../../shared/domain/rider';
+  listTripPassengers,
+  type PassengerWithRecord,
+} from '../../../../shared/domain/trip-passengers';
 import type { VerificationTarget } from '../../domain/verification';
 
 export type StatusFilter = PassengerStatus | 'all';
 
 type PassengerSheet =
-  | { kind: 'actions' | 'absence' | 'otherLocation'; rider: Rider }
+  | {
+      kind: 'actions' | 'absence' | 'otherLocation';
+      passenger: PassengerWithRecord;
+    }
   | { kind: 'verification'; target: VerificationTarget };
 
 interface PassengerListViewModel {
-  riders: Rider[];
-  shownRiders: Rider[];
+  passengers: PassengerWithRecord[];
+  shownPassengers: PassengerWithRecord[];
   filter: StatusFilter;
   sheet: PassengerSheet | undefined;
   setFilter: (filter: StatusFilter) => void;
   setSheet: (sheet: PassengerSheet | undefined) => void;
-  /** What the driver can record for `rider` away from the order of stops. */
-  listActions: (rider: Rider) => SheetAction[];
+  /** What the driver can record for `passenger` away from the order of stops. */
+  listActions: (passenger: PassengerWithRecord) => SheetAction[];
 }
 
 export function usePassengerListViewModel(trip: Trip): PassengerListViewModel {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<StatusFilter>('all');
   const [sheet, setSheet] = useState<PassengerSheet>();
-  const riders = useMemo(() => listRiders(trip), [trip]);
+  const passengers = useMemo(() => listTripPassengers(trip), [trip]);
 
-  const listActions = (rider: Rider): SheetAction[] => {
-    const { status, handoverFailedAt } = rider.record;
+  const listActions = (passenger: PassengerWithRecord): SheetAction[] => {
+    const { status, handoverFailedAt } = passenger.record;
     const isInProgress = trip.state === 'InProgress';
     const isOnBoard = status === 'PickedUp';
-    const isStranded =
+    const canChooseDropoffStop =
       isOnBoard && (!isInProgress || handoverFailedAt !== undefined);
     const centre = trip.stopSnapshot.find(({ kind }) => kind === 'centre');
     const home = trip.stopSnapshot.find(stop =>
-      stop.passengerIds.includes(rider.id),
+      stop.passengerIds.includes(passenger.id),
     );
     const openVerification = (
       target: Omit<VerificationTarget, 'passengerId'>,
     ): void =>
       setSheet({
         kind: 'verification',
-        target: { passengerId: rider.id, ...target },
+        target: { passengerId: passenger.id, ...target },
       });
 
     const actions: (SheetAction & { isOffered: boolean })[] = [
@@ -64,10 +67,10 @@ export function usePassengerListViewModel(trip: Trip): PassengerListViewModel {
         isOffered: isInProgress && canApplyEvent(status, 'absent'),
         title: t('trip.absence.mark'),
         icon: 'close-circle',
-        onPress: () => setSheet({ kind: 'absence', rider }),
+        onPress: () => setSheet({ kind: 'absence', passenger }),
       },
       {
-        isOffered: isStranded && home !== undefined,
+        isOffered: canChooseDropoffStop && home !== undefined,
         title: t('trip.dropoff.atHome'),
         subtitle: home?.address,
         icon: 'home',
@@ -75,7 +78,7 @@ export function usePassengerListViewModel(trip: Trip): PassengerListViewModel {
           openVerification({ action: 'dropoff', stopId: home?.id }),
       },
       {
-        isOffered: isStranded,
+        isOffered: canChooseDropoffStop,
         title: t('trip.dropoff.atCentre'),
         icon: 'business',
         onPress: () =>
@@ -85,7 +88,7 @@ export function usePassengerListViewModel(trip: Trip): PassengerListViewModel {
         isOffered: isOnBoard,
         title: t('trip.dropoff.elsewhere'),
         icon: 'location',
-        onPress: () => setSheet({ kind: 'otherLocation', rider }),
+        onPress: () => setSheet({ kind: 'otherLocation', passenger }),
       },
     ];
     return actions.flatMap(({ isOffered, ...action }) =>
@@ -94,8 +97,9 @@ export function usePassengerListViewModel(trip: Trip): PassengerListViewModel {
   };
 
   return {
-    riders,
-    shownRiders: filter === 'all' ? riders : filterByStatus(riders, filter),
+    passengers,
+    shownPassengers:
+      filter === 'all' ? passengers : filterByStatus(passengers, filter),
     filter,
     sheet,
     setFilter,

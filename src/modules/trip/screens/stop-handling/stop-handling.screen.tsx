@@ -2,13 +2,13 @@ import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Trip } from '../../../../core/api.generated';
 import { Button, Screen } from '../../../../shared/components';
+import { countDone, getStopName } from '../../../../shared/domain/itinerary';
 import { AbsenceSheet } from '../../components/absence-sheet.component';
 import { TripActions } from '../../components/trip-actions.component';
 import { ScanCardsSheet } from '../../components/verification/scan-cards-sheet.component';
 import { VerificationSheet } from '../../components/verification/verification-sheet.component';
-import { countDone, getStopName } from '../../../../shared/domain/itinerary';
-import { RiderList } from './rider-list.component';
 import { useStopHandlingViewModel } from './stop-handling.view-model';
+import { StopPassengerList } from './stop-passenger-list.component';
 
 interface StopHandlingProps {
   trip: Trip;
@@ -21,7 +21,7 @@ export function StopHandlingScreen({
 }: StopHandlingProps): ReactElement {
   const { t } = useTranslation();
   const model = useStopHandlingViewModel(trip, params.stopKey);
-  const { stop, sheet, setSheet, departureObstacle } = model;
+  const { stop, sheet, setSheet, departDisabledReason } = model;
   // The sheet shows a scan's result first, and the list behind it follows.
   const deferredTrip = useDeferredValue(trip);
   const closeSheet = (): void => setSheet(undefined);
@@ -29,7 +29,7 @@ export function StopHandlingScreen({
   const footer = (
     <>
       {/* On a second visit the driver first says where the drop-off is: at home or at the centre. */}
-      {departureObstacle && !stop?.isDeferred && (
+      {departDisabledReason && !stop?.isDeferred && (
         <Button
           label={t('trip.stop.scanCards')}
           icon="scan"
@@ -38,8 +38,8 @@ export function StopHandlingScreen({
       )}
       <Button
         label={t('trip.stop.depart')}
-        icon={departureObstacle ? undefined : 'arrow-forward'}
-        disabledReason={departureObstacle}
+        icon={departDisabledReason ? undefined : 'arrow-forward'}
+        disabledReason={departDisabledReason}
         onPress={model.departStop}
       />
     </>
@@ -60,7 +60,7 @@ export function StopHandlingScreen({
       actions={<TripActions trip={trip} />}
       footer={footer}
     >
-      <RiderList
+      <StopPassengerList
         trip={deferredTrip}
         stopKey={params.stopKey}
         onOpenSheet={setSheet}
@@ -77,7 +77,7 @@ export function StopHandlingScreen({
       )}
       {sheet?.kind === 'absence' && (
         <AbsenceSheet
-          rider={sheet.rider}
+          passenger={sheet.passenger}
           stopId={stop?.stop.id}
           onClose={closeSheet}
         />

@@ -3,14 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import type { Trip } from '../../../../core/api.generated';
+import { findServableStop } from '../../../../shared/domain/itinerary';
 import { getFirstName } from '../../../../shared/domain/person-name';
 import {
   isFinalForAction,
   type StopProgress,
 } from '../../../../shared/domain/stop-progress';
+import {
+  listTripPassengers,
+  type PassengerWithRecord,
+} from '../../../../shared/domain/trip-passengers';
 import { useFormatter } from '../../../../shared/hooks';
-import { findServableStop } from '../../../../shared/domain/itinerary';
-import { listRiders, type Rider } from '../../../../shared/domain/rider';
 import type { VerificationTarget } from '../../domain/verification';
 import { useItinerary } from '../../hooks/use-itinerary.hook';
 import { stopSelected } from '../../store/trip-cache.slice';
@@ -21,12 +24,12 @@ const MAX_NAME_COUNT = 3;
 export type StopSheet =
   | { kind: 'scanCards' }
   | { kind: 'verification'; target: VerificationTarget }
-  | { kind: 'absence'; rider: Rider };
+  | { kind: 'absence'; passenger: PassengerWithRecord };
 
 interface StopHandlingViewModel {
   stop: StopProgress | undefined;
   sheet: StopSheet | undefined;
-  departureObstacle: string | undefined;
+  departDisabledReason: string | undefined;
   setSheet: (sheet: StopSheet | undefined) => void;
   departStop: () => void;
 }
@@ -43,11 +46,11 @@ export function useStopHandlingViewModel(
   const [sheet, setSheet] = useState<StopSheet>();
   const stop = findServableStop(trip, stopKey);
 
-  const getDepartureObstacle = (): string | undefined => {
+  const getDepartDisabledReason = (): string | undefined => {
     if (!stop || stop.isFinal) {
       return undefined;
     }
-    const unfinished = listRiders(trip, stop.statuses).filter(
+    const unfinished = listTripPassengers(trip, stop.statuses).filter(
       ({ record }) => !isFinalForAction(record.status, stop.action),
     );
     const count = unfinished.length;
@@ -61,7 +64,7 @@ export function useStopHandlingViewModel(
   return {
     stop,
     sheet,
-    departureObstacle: getDepartureObstacle(),
+    departDisabledReason: getDepartDisabledReason(),
     setSheet,
     departStop: () => {
       dispatch(stopSelected({ tripId: trip.id }));

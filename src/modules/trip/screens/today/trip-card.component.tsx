@@ -18,10 +18,13 @@ import {
   Touchable,
   TripStateChip,
 } from '../../../../shared/components';
+import {
+  countOnBoard,
+  listTripPassengers,
+} from '../../../../shared/domain/trip-passengers';
 import { useFormatter } from '../../../../shared/hooks';
 import { createUseStyles } from '../../../../shared/theme';
 import { useAppSelector } from '../../../../store/hooks';
-import { countOnBoard, listRiders } from '../../../../shared/domain/rider';
 import { useDescribeProgress } from '../../hooks/use-describe-progress.hook';
 import { useItinerary } from '../../hooks/use-itinerary.hook';
 import { useTripNavigation } from '../../hooks/use-trip-navigation.hook';
@@ -29,7 +32,7 @@ import { useTripNavigation } from '../../hooks/use-trip-navigation.hook';
 export function TripCard({ trip }: { trip: Trip }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const travellers = listRiders(trip).filter(
+  const expectedPassengers = listTripPassengers(trip).filter(
     ({ record }) => record.status !== 'Absent',
   );
   return (
@@ -38,7 +41,7 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
     >
       <TripHeading trip={trip} />
       <Row gap="sm" isWrapping style={styles.spread}>
-        <AvatarStack people={travellers} />
+        <AvatarStack people={expectedPassengers} />
         <StateChips trip={trip} />
       </Row>
     </Card>

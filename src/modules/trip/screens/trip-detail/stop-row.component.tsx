@@ -12,17 +12,17 @@ import {
   StopMarker,
   Touchable,
 } from '../../../../shared/components';
+import type { Itinerary } from '../../../../shared/domain/itinerary';
 import type { StopProgress } from '../../../../shared/domain/stop-progress';
 import { NO_ESTIMATE } from '../../../../shared/domain/travel-time';
-import { useFormatter } from '../../../../shared/hooks';
-import { spacing } from '../../../../shared/theme';
-import type { Itinerary } from '../../../../shared/domain/itinerary';
-import type { StopEstimate } from '../../domain/position';
 import {
   filterByStatus,
-  listRiders,
+  listTripPassengers,
   PASSENGER_STATUSES,
-} from '../../../../shared/domain/rider';
+} from '../../../../shared/domain/trip-passengers';
+import { useFormatter } from '../../../../shared/hooks';
+import { spacing } from '../../../../shared/theme';
+import type { StopEstimate } from '../../domain/position';
 
 interface StopRowProps {
   trip: Trip;
@@ -79,11 +79,11 @@ const PassengerChips = memo(function PassengerChipList({
   stop: StopProgress;
 }) {
   const { t } = useTranslation();
-  const riders = listRiders(trip, stop.statuses);
+  const passengers = listTripPassengers(trip, stop.statuses);
   if (stop.stop.kind !== 'centre') {
     return (
       <Row gap="xs" isWrapping>
-        {riders.map(({ id, name, record: { status } }) => (
+        {passengers.map(({ id, name, record: { status } }) => (
           <StatusChip
             key={id}
             status={status}
@@ -93,13 +93,13 @@ const PassengerChips = memo(function PassengerChipList({
       </Row>
     );
   }
-  const missedCount = filterByStatus(riders, 'Pending').filter(
-    rider => rider.missedMorningTrip,
+  const missedCount = filterByStatus(passengers, 'Pending').filter(
+    passenger => passenger.missedMorningTrip,
   ).length;
   return (
     <Row gap="xs" isWrapping>
       {PASSENGER_STATUSES.map(status => {
-        const count = filterByStatus(riders, status).length;
+        const count = filterByStatus(passengers, status).length;
         return (
           count > 0 && (
             <StatusChip
@@ -114,7 +114,7 @@ const PassengerChips = memo(function PassengerChipList({
         <Chip
           icon="warning"
           tone="warning"
-          label={`${t('trip.rider.missedMorningTrip')} · ${missedCount}`}
+          label={`${t('trip.passenger.missedMorningTrip')} · ${missedCount}`}
         />
       )}
     </Row>

@@ -13,6 +13,7 @@ import {
   Screen,
   TripStateChip,
 } from '../../../../shared/components';
+import { getStopName } from '../../../../shared/domain/itinerary';
 import type { StopProgress } from '../../../../shared/domain/stop-progress';
 import { useFormatter } from '../../../../shared/hooks';
 import { radii } from '../../../../shared/theme';
@@ -20,7 +21,6 @@ import { PermissionBanner } from '../../components/permission-banner.component';
 import { TripActions } from '../../components/trip-actions.component';
 import { TripBanners } from '../../components/trip-banners.component';
 import { TripMap } from '../../components/trip-map.component';
-import { getStopName } from '../../../../shared/domain/itinerary';
 import { useOpenDirections } from '../../hooks/use-open-directions.hook';
 import { useRefreshTrips } from '../../trip.queries';
 import { StopRow } from './stop-row.component';
@@ -43,7 +43,7 @@ export function TripDetailScreen({ trip }: { trip: Trip }): ReactElement {
         <Button
           label={t('trip.detail.start')}
           icon="play"
-          disabledReason={model.startObstacle}
+          disabledReason={model.startDisabledReason}
           onPress={model.startTrip}
         />
       );

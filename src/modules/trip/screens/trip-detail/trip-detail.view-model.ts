@@ -6,6 +6,7 @@ import { useDispatch } from 'react-redux';
 import type { Trip } from '../../../../core/api.generated';
 import { usePlatform } from '../../../../platform/platform.context';
 import { getInstant } from '../../../../shared/domain/calendar';
+import type { Itinerary } from '../../../../shared/domain/itinerary';
 import type { StopProgress } from '../../../../shared/domain/stop-progress';
 import {
   useFormatter,
@@ -14,7 +15,6 @@ import {
   useToday,
 } from '../../../../shared/hooks';
 import { useAppSelector } from '../../../../store/hooks';
-import type { Itinerary } from '../../../../shared/domain/itinerary';
 import { estimateStops, type StopEstimate } from '../../domain/position';
 import { useDriverServices } from '../../driver.context';
 import { useItinerary } from '../../hooks/use-itinerary.hook';
@@ -32,7 +32,7 @@ interface TripDetailViewModel {
   plannedStartTime: number;
   /** By stop key. Undefined for a trip that is not today's or is over; empty without a position. */
   estimates: Map<string, StopEstimate> | undefined;
-  startObstacle: string | undefined;
+  startDisabledReason: string | undefined;
   startTrip: () => Promise<void>;
   resumeTrip: () => void;
   selectNextStop: (stop: StopProgress) => void;
@@ -75,7 +75,7 @@ export function useTripDetailViewModel(trip: Trip): TripDetailViewModel {
     }
   };
 
-  const getStartObstacle = (): string | undefined => {
+  const getStartDisabledReason = (): string | undefined => {
     if (trip.date !== today) {
       return t('trip.detail.startOnDate', { date: formatDate(trip.date) });
     }
@@ -89,7 +89,7 @@ export function useTripDetailViewModel(trip: Trip): TripDetailViewModel {
     itinerary,
     plannedStartTime,
     estimates: isDue || trip.isOpen ? estimates : undefined,
-    startObstacle: getStartObstacle(),
+    startDisabledReason: getStartDisabledReason(),
     startTrip: async () => {
       // The trip runs whatever the answers are.
       await requestTrackingPermissions().catch(() => undefined);

@@ -22,7 +22,7 @@ export function TripSummaryScreen({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
   const { formatTime } = useFormatter();
   const model = useTripSummaryViewModel(trip);
-  const { riders, endObstacle, onBoardNames } = model;
+  const { passengers, endBlockedReason, onBoardNames } = model;
   const openPassengerList = (): void =>
     navigation.navigate('TripPassengers', { tripId: trip.id });
 
@@ -30,7 +30,7 @@ export function TripSummaryScreen({ trip }: { trip: Trip }): ReactElement {
     if (trip.state === 'InProgress') {
       return (
         <>
-          {endObstacle === 'onBoard' && (
+          {endBlockedReason === 'onBoard' && (
             <ScrollView style={styles.names}>
               <Banner
                 tone="danger"
@@ -40,7 +40,7 @@ export function TripSummaryScreen({ trip }: { trip: Trip }): ReactElement {
               />
             </ScrollView>
           )}
-          {endObstacle === 'unchecked' && (
+          {endBlockedReason === 'unchecked' && (
             <Banner
               tone="danger"
               message={t('errors.vehicle_check_required')}
@@ -87,7 +87,7 @@ export function TripSummaryScreen({ trip }: { trip: Trip }): ReactElement {
           message={trip.vehicleCheckedAt && t('trip.summary.vehicleChecked')}
         />
       )}
-      <StatusCountRow riders={riders} />
+      <StatusCountRow passengers={passengers} />
     </>
   );
 
@@ -105,13 +105,13 @@ export function TripSummaryScreen({ trip }: { trip: Trip }): ReactElement {
       footer={renderFooter()}
     >
       <CardList
-        items={riders}
-        getKey={rider => rider.id}
+        items={passengers}
+        getKey={passenger => passenger.id}
         header={header}
         placeholder={
           <EmptyState icon="people-outline" title={t('trip.passengers.none')} />
         }
-        renderItem={rider => <RideRow trip={trip} rider={rider} />}
+        renderItem={passenger => <RideRow trip={trip} passenger={passenger} />}
       />
     </Screen>
   );

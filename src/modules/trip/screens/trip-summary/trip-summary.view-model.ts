@@ -2,21 +2,21 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PassengerStatus, Trip } from '../../../../core/api.generated';
 import { usePlatform } from '../../../../platform/platform.context';
-import { useConfirm, useFormatter } from '../../../../shared/hooks';
 import {
   countOnBoard,
   filterByStatus,
-  listRiders,
-  type Rider,
-} from '../../../../shared/domain/rider';
+  listTripPassengers,
+  type PassengerWithRecord,
+} from '../../../../shared/domain/trip-passengers';
+import { useConfirm, useFormatter } from '../../../../shared/hooks';
 import { useRecorder } from '../../hooks/use-recorder.hook';
 import { useTripNavigation } from '../../hooks/use-trip-navigation.hook';
 
 interface TripSummaryViewModel {
-  riders: Rider[];
+  passengers: PassengerWithRecord[];
   isVehicleChecked: boolean;
   /** Why End trip was refused. Undefined until it is pressed, and once the cause is gone. */
-  endObstacle: 'onBoard' | 'unchecked' | undefined;
+  endBlockedReason: 'onBoard' | 'unchecked' | undefined;
   onBoardNames: string;
   toggleVehicleCheck: () => void;
   endTrip: () => Promise<void>;
@@ -31,12 +31,12 @@ export function useTripSummaryViewModel(trip: Trip): TripSummaryViewModel {
   const { showFinalSummary } = useTripNavigation(trip.id);
   const [isVehicleChecked, setIsVehicleChecked] = useState(false);
   const [wasEndPressed, setWasEndPressed] = useState(false);
-  const riders = useMemo(() => listRiders(trip), [trip]);
+  const passengers = useMemo(() => listTripPassengers(trip), [trip]);
 
   const listNames = (status: PassengerStatus): string =>
-    formatList(filterByStatus(riders, status).map(({ name }) => name));
+    formatList(filterByStatus(passengers, status).map(({ name }) => name));
 
-  const getObstacle = (): TripSummaryViewModel['endObstacle'] => {
+  const getBlockedReason = (): TripSummaryViewModel['endBlockedReason'] => {
     if (countOnBoard(trip) > 0) {
       return 'onBoard';
     }
@@ -44,13 +44,13 @@ export function useTripSummaryViewModel(trip: Trip): TripSummaryViewModel {
   };
 
   return {
-    riders,
+    passengers,
     isVehicleChecked,
-    endObstacle: wasEndPressed ? getObstacle() : undefined,
+    endBlockedReason: wasEndPressed ? getBlockedReason() : undefined,
     onBoardNames: listNames('PickedUp'),
     toggleVehicleCheck: () => setIsVehicleChecked(!isVehicleChecked),
     endTrip: async () => {
-      if (getObstacle()) {
+      if (getBlockedReason()) {
         device.triggerHaptic('failure');
         setWasEndPressed(true);
         return;

@@ -6,12 +6,15 @@ import type {
 } from '../../core/api.generated';
 
 /** A passenger together with their record on one trip. */
-export interface Rider extends TripPassenger {
+export interface PassengerWithRecord extends TripPassenger {
   record: PassengerTripStatus;
 }
 
-/** Returns the riders of `records`, in the order of the trip's stops. */
-export function listRiders(trip: Trip, records = trip.statuses): Rider[] {
+/** Returns the passengers that have one of `records`, in the order of the trip's stops. */
+export function listTripPassengers(
+  trip: Trip,
+  records = trip.statuses,
+): PassengerWithRecord[] {
   const recordById = new Map(
     records.map(record => [record.passengerId, record]),
   );
@@ -21,15 +24,18 @@ export function listRiders(trip: Trip, records = trip.statuses): Rider[] {
   });
 }
 
-export function findRider(trip: Trip, passengerId: string): Rider | undefined {
-  return listRiders(trip).find(({ id }) => id === passengerId);
+export function findTripPassenger(
+  trip: Trip,
+  passengerId: string,
+): PassengerWithRecord | undefined {
+  return listTripPassengers(trip).find(({ id }) => id === passengerId);
 }
 
 export function filterByStatus(
-  riders: Rider[],
+  passengers: PassengerWithRecord[],
   status: PassengerStatus,
-): Rider[] {
-  return riders.filter(({ record }) => record.status === status);
+): PassengerWithRecord[] {
+  return passengers.filter(({ record }) => record.status === status);
 }
 
 export function countOnBoard(trip: Trip): number {

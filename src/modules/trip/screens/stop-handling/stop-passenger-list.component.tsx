@@ -2,33 +2,36 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Trip } from '../../../../core/api.generated';
 import { CardList, EmptyState } from '../../../../shared/components';
-import { TripBanners } from '../../components/trip-banners.component';
 import { findServableStop } from '../../../../shared/domain/itinerary';
-import { listRiders } from '../../../../shared/domain/rider';
-import { RiderCard } from './rider-card.component';
+import { listTripPassengers } from '../../../../shared/domain/trip-passengers';
+import { TripBanners } from '../../components/trip-banners.component';
+import { PassengerCard } from './passenger-card.component';
 import type { StopSheet } from './stop-handling.view-model';
 
-interface RiderListProps {
+interface StopPassengerListProps {
   trip: Trip;
   stopKey: string;
   onOpenSheet: (sheet: StopSheet) => void;
 }
 
-export const RiderList = memo(function StopRiders({
+export const StopPassengerList = memo(function StopPassengers({
   trip,
   stopKey,
   onOpenSheet,
-}: RiderListProps): ReactElement {
+}: StopPassengerListProps): ReactElement {
   const { t } = useTranslation();
   const stop = findServableStop(trip, stopKey);
   const items = stop
-    ? listRiders(trip, stop.statuses).map(rider => ({ stop, rider }))
+    ? listTripPassengers(trip, stop.statuses).map(passenger => ({
+        stop,
+        passenger,
+      }))
     : [];
   return (
     <CardList
       layout="separate"
       items={items}
-      getKey={({ rider }) => rider.id}
+      getKey={({ passenger }) => passenger.id}
       header={<TripBanners trip={trip} />}
       placeholder={
         <EmptyState
@@ -38,7 +41,7 @@ export const RiderList = memo(function StopRiders({
         />
       }
       renderItem={item => (
-        <RiderCard {...item} trip={trip} onOpenSheet={onOpenSheet} />
+        <PassengerCard {...item} trip={trip} onOpenSheet={onOpenSheet} />
       )}
     />
   );

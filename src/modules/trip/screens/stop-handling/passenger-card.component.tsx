@@ -14,45 +14,45 @@ import {
   type StopAction,
   type StopProgress,
 } from '../../../../shared/domain/stop-progress';
+import type { PassengerWithRecord } from '../../../../shared/domain/trip-passengers';
 import { useConfirm, useDescribeRecord } from '../../../../shared/hooks';
 import { createUseStyles } from '../../../../shared/theme';
-import { RiderProfile } from '../../components/rider-profile.component';
-import type { Rider } from '../../../../shared/domain/rider';
+import { PassengerProfile } from '../../components/passenger-profile.component';
 import { useRecorder } from '../../hooks/use-recorder.hook';
 import type { StopSheet } from './stop-handling.view-model';
 
-interface RiderCardProps {
+interface PassengerCardProps {
   trip: Trip;
   stop: StopProgress;
-  rider: Rider;
+  passenger: PassengerWithRecord;
   onOpenSheet: (sheet: StopSheet) => void;
 }
 
-export function RiderCard({
+export function PassengerCard({
   trip,
   stop,
-  rider,
+  passenger,
   onOpenSheet,
-}: RiderCardProps): ReactElement {
+}: PassengerCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const confirm = useConfirm();
   const { recordEvent } = useRecorder(trip.id);
   const { describeLastEvent } = useDescribeRecord();
-  const { status } = rider.record;
+  const { status } = passenger.record;
   const isDone = isFinalForAction(status, stop.action);
 
   const confirmNobodyHome = async (): Promise<void> => {
     const isConfirmed = await confirm({
-      title: t('trip.stop.nobodyHome.question', { name: rider.name }),
+      title: t('trip.stop.nobodyHome.question', { name: passenger.name }),
       message: t('trip.stop.nobodyHome.message', {
-        name: getFirstName(rider.name),
+        name: getFirstName(passenger.name),
       }),
       confirmLabel: t('trip.stop.nobodyHome.confirm'),
     });
     if (isConfirmed) {
       await recordEvent({
-        passengerId: rider.id,
+        passengerId: passenger.id,
         stopId: stop.stop.id,
         action: 'handoverFailed',
         method: 'manual',
@@ -72,7 +72,7 @@ export function RiderCard({
     onPress: () =>
       onOpenSheet({
         kind: 'verification',
-        target: { passengerId: rider.id, action, stopId },
+        target: { passengerId: passenger.id, action, stopId },
       }),
   });
 
@@ -85,7 +85,7 @@ export function RiderCard({
         {
           label: t('trip.absence.mark'),
           variant: 'outline',
-          onPress: () => onOpenSheet({ kind: 'absence', rider }),
+          onPress: () => onOpenSheet({ kind: 'absence', passenger }),
         },
         createVerifyButton(
           t(pickupStopId ? 'trip.stop.verify' : 'trip.stop.pickUp'),
@@ -142,21 +142,23 @@ export function RiderCard({
 
   return (
     <Card style={isDone && status !== 'Absent' && styles.done}>
-      <RiderProfile
+      <PassengerProfile
         trip={trip}
-        rider={rider}
-        caption={describeLastEvent(rider.record)}
+        passenger={passenger}
+        caption={describeLastEvent(passenger.record)}
         hasStatus
         hasCareDetails={!isDone}
       />
-      {!isDone && !!rider.driverNote && <Banner message={rider.driverNote} />}
+      {!isDone && !!passenger.driverNote && (
+        <Banner message={passenger.driverNote} />
+      )}
       {buttons.length > 0 && (
         <Row gap="sm" isWrapping>
           {buttons.map(button => (
             <Button
               key={button.label}
               {...button}
-              accessibilityLabel={`${button.label}: ${rider.name}`}
+              accessibilityLabel={`${button.label}: ${passenger.name}`}
               isCompact
               style={styles.button}
             />

@@ -8,15 +8,15 @@ import {
   Avatar,
   Chip,
   Column,
-  RiderStatusChip,
+  PassengerStatusChip,
   Row,
 } from '../../../shared/components';
-import type { Rider } from '../../../shared/domain/rider';
+import type { PassengerWithRecord } from '../../../shared/domain/trip-passengers';
 import { CallButton } from './call-button.component';
 
-interface RiderProfileProps {
+interface PassengerProfileProps {
   trip: Trip;
-  rider: Rider;
+  passenger: PassengerWithRecord;
   caption?: string;
   hasStatus?: boolean;
   /** Adds the assistance needs and the warnings. */
@@ -25,16 +25,16 @@ interface RiderProfileProps {
   trailing?: ReactNode;
 }
 
-export function RiderProfile({
+export function PassengerProfile({
   trip,
-  rider,
+  passenger,
   caption,
   hasStatus,
   hasCareDetails,
-  trailing = hasCareDetails && <CallButton passenger={rider} />,
-}: RiderProfileProps): ReactElement {
+  trailing = hasCareDetails && <CallButton passenger={passenger} />,
+}: PassengerProfileProps): ReactElement {
   const { t } = useTranslation();
-  const careChips = hasCareDetails ? listCareChips(t, trip, rider) : [];
+  const careChips = hasCareDetails ? listCareChips(t, trip, passenger) : [];
   const careRow = careChips.length > 0 && (
     <Row gap="xs" isWrapping>
       {careChips.map(chip => (
@@ -45,9 +45,9 @@ export function RiderProfile({
   return (
     <Column gap="sm">
       <Row>
-        <Avatar name={rider.name} photoUrl={rider.photoUrl} size={60} />
+        <Avatar name={passenger.name} photoUrl={passenger.photoUrl} size={60} />
         <Column gap="xs" isFlexible>
-          <AppText variant="heading">{rider.name}</AppText>
+          <AppText variant="heading">{passenger.name}</AppText>
           {!!caption && (
             <AppText variant="caption" color="textSecondary">
               {caption}
@@ -55,7 +55,7 @@ export function RiderProfile({
           )}
           {hasStatus ? (
             <Row>
-              <RiderStatusChip trip={trip} rider={rider} />
+              <PassengerStatusChip trip={trip} passenger={passenger} />
             </Row>
           ) : (
             careRow
@@ -71,33 +71,33 @@ export function RiderProfile({
 function listCareChips(
   t: TFunction,
   trip: Trip,
-  rider: Rider,
+  passenger: PassengerWithRecord,
 ): ComponentProps<typeof Chip>[] {
-  const chips: ComponentProps<typeof Chip>[] = rider.assistance.map(
+  const chips: ComponentProps<typeof Chip>[] = passenger.assistance.map(
     assistance => ({
       icon: assistanceIcons[assistance],
       label: t(`common.assistance.${assistance}`),
     }),
   );
-  if (rider.handoverRequired && trip.type === 'afternoon') {
+  if (passenger.handoverRequired && trip.type === 'afternoon') {
     chips.push({
       icon: 'people',
       tone: 'primary',
-      label: t('trip.rider.mustBeMet'),
+      label: t('trip.passenger.mustBeMet'),
     });
   }
-  if (rider.addedForDay) {
+  if (passenger.addedForDay) {
     chips.push({
       icon: 'add-circle',
       tone: 'primary',
-      label: t('trip.rider.addedForDay'),
+      label: t('trip.passenger.addedForDay'),
     });
   }
-  if (rider.missedMorningTrip && rider.record.status === 'Pending') {
+  if (passenger.missedMorningTrip && passenger.record.status === 'Pending') {
     chips.push({
       icon: 'warning',
       tone: 'warning',
-      label: t('trip.rider.missedMorningTrip'),
+      label: t('trip.passenger.missedMorningTrip'),
     });
   }
   return chips;

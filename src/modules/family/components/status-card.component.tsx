@@ -15,14 +15,14 @@ import { radii, tones, useColors } from '../../../shared/theme';
 import { getLastEventAt, getRideState } from '../domain/ride-state';
 import {
   describeRideDetail,
-  describeWhereabouts,
+  describeStatus,
   getStateLabel,
   rideAppearances,
 } from '../ride-text';
 import { useFormatDay } from '../use-format-day.hook';
 import { RideEstimate } from './ride-estimate.component';
 
-interface WhereaboutsCardProps {
+interface StatusCardProps {
   passenger: FamilyPassenger;
   /** Undefined on a day without a trip. */
   ride: FamilyRide | undefined;
@@ -31,13 +31,13 @@ interface WhereaboutsCardProps {
   action: ReactNode;
 }
 
-export function WhereaboutsCard({
+export function StatusCard({
   passenger,
   ride,
   centreName,
   now,
   action,
-}: WhereaboutsCardProps): ReactElement {
+}: StatusCardProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const tone = ride ? rideAppearances[getRideState(ride)].tone : 'neutral';
@@ -55,7 +55,7 @@ export function WhereaboutsCard({
           />
         </View>
         <AppText role="heading" aria-live="polite" variant="title" isCentered>
-          {describeWhereabouts(passenger, centreName, t)}
+          {describeStatus(passenger, centreName, t)}
         </AppText>
         {ride && <RideChip ride={ride} />}
         {!!detail && (
