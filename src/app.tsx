@@ -4,8 +4,6 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider as StoreProvider } from 'react-redux';
-import { PersistGate } from 'redux-persist/integration/react';
 import { createQueryClient } from './core/query-client';
 import { useQueryTriggers } from './core/use-query-triggers.hook';
 import { SessionProvider } from './modules/auth';
@@ -14,8 +12,7 @@ import { RootNavigator } from './navigation/root.navigator';
 import type { Platform } from './platform/platform';
 import { PlatformContext } from './platform/platform.context';
 import { ErrorBoundary, ToastHost } from './shared/components';
-import { PersistorContext } from './store/hooks';
-import { createAppStore } from './store/store';
+import { StoreProvider } from './store/store-provider.component';
 
 interface AppProps {
   platform: Platform;
@@ -23,7 +20,6 @@ interface AppProps {
 }
 
 export function App({ platform, apiBaseUrl }: AppProps): ReactElement {
-  const [{ store, persistor }] = useState(createAppStore);
   const [queryClient] = useState(createQueryClient);
   useQueryTriggers();
   return (
@@ -31,21 +27,17 @@ export function App({ platform, apiBaseUrl }: AppProps): ReactElement {
       <SafeAreaProvider>
         <KeyboardProvider>
           <PlatformContext value={platform}>
-            <StoreProvider store={store}>
-              <PersistorContext value={persistor}>
-                <PersistGate persistor={persistor}>
-                  <QueryClientProvider client={queryClient}>
-                    <LanguageProvider>
-                      <SessionProvider apiBaseUrl={apiBaseUrl}>
-                        <ErrorBoundary>
-                          <RootNavigator />
-                        </ErrorBoundary>
-                        <ToastHost />
-                      </SessionProvider>
-                    </LanguageProvider>
-                  </QueryClientProvider>
-                </PersistGate>
-              </PersistorContext>
+            <StoreProvider>
+              <QueryClientProvider client={queryClient}>
+                <LanguageProvider>
+                  <SessionProvider apiBaseUrl={apiBaseUrl}>
+                    <ErrorBoundary>
+                      <RootNavigator />
+                    </ErrorBoundary>
+                    <ToastHost />
+                  </SessionProvider>
+                </LanguageProvider>
+              </QueryClientProvider>
             </StoreProvider>
           </PlatformContext>
         </KeyboardProvider>

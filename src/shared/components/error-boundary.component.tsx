@@ -1,8 +1,5 @@
-import { Component, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { createUseStyles } from '../theme';
-import { EmptyState } from './empty-state.component';
+import { Component, type ReactNode } from 'react';
+import { FailurePage } from './failure-page.component';
 
 /** Replaces a crashed screen tree. The store, and so the queue, lives above it. */
 export class ErrorBoundary extends Component<
@@ -17,29 +14,12 @@ export class ErrorBoundary extends Component<
 
   render(): ReactNode {
     return this.state.hasError ? (
-      <CrashMessage onRetry={() => this.setState({ hasError: false })} />
+      <FailurePage
+        cause="crash"
+        onRetry={() => this.setState({ hasError: false })}
+      />
     ) : (
       this.props.children
     );
   }
 }
-
-function CrashMessage({ onRetry }: { onRetry: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <View style={styles.page}>
-      <EmptyState
-        icon="alert-circle"
-        tone="danger"
-        title={t('common.crash.title')}
-        message={t('common.crash.message')}
-        action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
-      />
-    </View>
-  );
-}
-
-const useStyles = createUseStyles(colors => ({
-  page: { flex: 1, backgroundColor: colors.page },
-}));

@@ -15,6 +15,7 @@ export * from './dialog-host.component';
 export * from './empty-state.component';
 export * from './error-banner.component';
 export * from './error-boundary.component';
+export * from './failure-page.component';
 export * from './field.component';
 export * from './form-text-field.component';
 export * from './full-screen-dialog.component';

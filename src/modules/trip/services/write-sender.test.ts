@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { FAKE_API_URL } from '../../../../dev/fake-server/fake-server';
 import { createAppHarness } from '../../../../dev/jest/app-harness';
 import { createApiClient } from '../../../core/api-client';
-import { createAppStore } from '../../../store/store';
+import { loadAppStore } from '../../../store/store';
 import { currentUserLoaded } from '../../auth';
 import { tripLoaded } from '../store/trip-cache.slice';
 import { selectQueuedWrites, selectTrip } from '../store/trip.selectors';
@@ -75,10 +75,7 @@ class Simulation {
   }
 
   async launchApp() {
-    Object.assign(this, createAppStore());
-    while (!this.persistor.getState().bootstrapped) {
-      await jest.advanceTimersByTimeAsync(1);
-    }
+    Object.assign(this, await loadAppStore());
     this.sender = startWriteSender({
       store: this.store,
       userId: this.run.driver.id,
