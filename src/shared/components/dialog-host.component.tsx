@@ -7,13 +7,18 @@ import {
   type SetStateAction,
   useContext,
   useEffect,
+  useMemo,
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const SetDialogCountContext = createContext<Dispatch<
-  SetStateAction<number>
-> | null>(null);
+interface DialogStack {
+  /** The open dialogs, bottom first. */
+  dialogIds: string[];
+  setDialogIds?: Dispatch<SetStateAction<string[]>>;
+}
+
+const DialogStackContext = createContext<DialogStack>({ dialogIds: [] });
 
 /** Draws dialogs above `children`. Android has no modal views, so it also hides `children` from TalkBack. */
 export function DialogHost({
@@ -21,31 +26,33 @@ export function DialogHost({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [dialogCount, setDialogCount] = useState(0);
+  const [dialogIds, setDialogIds] = useState<string[]>([]);
+  const stack = useMemo(() => ({ dialogIds, setDialogIds }), [dialogIds]);
   return (
-    <SetDialogCountContext value={setDialogCount}>
+    <DialogStackContext value={stack}>
       <PortalProvider>
         <View
           collapsable={false}
           importantForAccessibility={
-            dialogCount > 0 ? 'no-hide-descendants' : 'auto'
+            dialogIds.length > 0 ? 'no-hide-descendants' : 'auto'
           }
           style={styles.content}
         >
           {children}
         </View>
       </PortalProvider>
-    </SetDialogCountContext>
+    </DialogStackContext>
   );
 }
 
-/** Counts the caller as an open dialog while it is mounted. */
-export function useRegisterDialog(): void {
-  const setDialogCount = useContext(SetDialogCountContext);
+/** Lists `dialogId` as open while the caller is mounted. `isCovered` is true while a later dialog is open. */
+export function useRegisterDialog(dialogId: string): { isCovered: boolean } {
+  const { dialogIds, setDialogIds } = useContext(DialogStackContext);
   useEffect(() => {
-    setDialogCount?.(count => count + 1);
-    return () => setDialogCount?.(count => count - 1);
-  }, [setDialogCount]);
+    setDialogIds?.(ids => [...ids, dialogId]);
+    return () => setDialogIds?.(ids => ids.filter(id => id !== dialogId));
+  }, [dialogId, setDialogIds]);
+  return { isCovered: dialogIds.slice(0, -1).includes(dialogId) };
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -43,15 +43,17 @@ export function FullScreenDialog({
   };
   useEffect(() => Keyboard.dismiss(), []);
   useAndroidBackButton(requestClose);
-  useRegisterDialog();
+  // Modal siblings hide each other from a screen reader, so only the top dialog is modal.
+  const { isCovered } = useRegisterDialog(key);
   return (
     <Portal>
       <View
         key={key}
         role="dialog"
-        aria-modal
+        aria-modal={!isCovered}
         // React Native's View does not translate `aria-modal`.
-        accessibilityViewIsModal
+        accessibilityViewIsModal={!isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
         onAccessibilityEscape={requestClose}
         aria-label={label}
         style={StyleSheet.absoluteFill}
