@@ -166,3 +166,37 @@ test('a pickup made offline with a card that was then replaced is applied and fl
     .poll(() => listEvents(organisation, run.trip))
     .toMatchObject([{ result: 'success', flags: ['cardReplaced'] }]);
 });
+
+test("a former driver's offline Start is held, and syncs with its events once the trip is reassigned to them", async ({
+  driver,
+  organisation,
+  phone,
+}) => {
+  const run = await organisation.createTrip();
+  const assignDriver = (driverId: string) =>
+    readData(
+      organisation.api.PATCH('/trips/{id}', {
+        ...withId(run.trip.id),
+        body: { driverId },
+      }),
+    );
+  await phone.openApp(run.driver);
+  await expect(driver.getText('saved for offline use')).toBeVisible();
+  await phone.device.goOffline();
+  await assignDriver((await organisation.createDriver()).id);
+  await driver.startTrip(run.trip);
+  await driver.arriveAt(run.trip.stopSnapshot[0]!);
+  await driver.scanCards([run.getPassenger(0)]);
+  await driver.waitForSheetToClose();
+
+  await phone.device.goOnline();
+  await expect(driver.getText('This trip is no longer yours')).toBeVisible();
+  await driver.pressButton('1 not accepted');
+  await expect(driver.getText('ask them to give it back to you')).toBeVisible();
+  await assignDriver(run.driver.id);
+  await driver.pressButton('Retry');
+
+  await expect(driver.getText('Everything is sent')).toBeVisible();
+  const events = await listEvents(organisation, run.trip);
+  expect(events.map(summariseEvent)).toEqual(['Margaret Ellis, pickup, qr']);
+});

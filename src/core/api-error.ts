@@ -8,7 +8,7 @@ export class NotApiResponseError extends Error {
   }
 }
 
-export type ClassifiedError =
+type ClassifiedError =
   /** No connection, a timeout, or a reply that is not the API's. */
   | { kind: 'unreachable' }
   /** Not a request error at all. */

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { ApiClient } from './api-client';
 
-export interface ApiConnection {
+interface ApiConnection {
   client: ApiClient;
   baseUrl: string;
   /** Null when nobody is signed in or the session has expired. */

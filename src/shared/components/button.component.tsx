@@ -75,7 +75,7 @@ export function Button({
         ]}
       >
         {isLoading && <ActivityIndicator color={colors[text]} />}
-        {icon && !isLoading && <Icon name={icon} color={text} />}
+        {icon && !isLoading && <Icon name={icon} color={text} isInline />}
         <AppText
           variant={isCompact ? 'bodyStrong' : 'heading'}
           color={text}

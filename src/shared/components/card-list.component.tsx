@@ -47,7 +47,13 @@ export function CardList<Item>({
         )
       }
       ListHeaderComponent={
-        header ? <View style={styles.header}>{header}</View> : null
+        header ? (
+          <View style={styles.header}>
+            {header}
+            {/* The gap before this view spaces the list, unless `header` renders nothing. */}
+            <View />
+          </View>
+        ) : null
       }
       ListFooterComponent={
         footer ? <View style={styles.separated}>{footer}</View> : null
@@ -64,6 +70,6 @@ export function CardList<Item>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: spacing.lg },
-  header: { gap: spacing.md, paddingBottom: spacing.md },
+  header: { gap: spacing.md },
   separated: { paddingTop: spacing.md },
 });

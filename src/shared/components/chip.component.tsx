@@ -19,7 +19,7 @@ export function Chip({
   const { text, fill } = tones[tone];
   return (
     <View style={[styles.chip, { backgroundColor: colors[fill] }]}>
-      {icon && <Icon name={icon} size={15} color={text} />}
+      {icon && <Icon name={icon} size={15} color={text} isInline />}
       <AppText variant="label" color={text}>
         {label}
       </AppText>

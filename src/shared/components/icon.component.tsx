@@ -11,6 +11,8 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
+  /** Grows with the text size, for an icon that is part of a label. */
+  isInline?: boolean;
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
@@ -18,7 +20,17 @@ export function Icon({
   name,
   size = 20,
   color = 'text',
+  isInline = false,
 }: IconProps): ReactElement {
   const colors = useColors();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return (
+    <Ionicons
+      name={name}
+      size={size}
+      color={colors[color]}
+      allowFontScaling={isInline}
+      maxFontSizeMultiplier={1.5}
+      aria-hidden
+    />
+  );
 }

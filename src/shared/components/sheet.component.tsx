@@ -4,6 +4,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDialog } from '../hooks';
 import { createUseStyles, radii, spacing } from '../theme';
@@ -29,6 +30,9 @@ interface SheetProps {
 const OPEN_ANIMATION = { duration: 180 };
 /** A larger title breaks words between the avatar and the close button. */
 const MAX_TITLE_FONT_SCALE = 1.5;
+/** Beyond these limits, a large title beside an avatar wraps to a word a line. */
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
+const MAX_LARGE_TITLE_LENGTH = 24;
 
 /**
  * A bottom sheet that is open while it is mounted. Its children render at the
@@ -52,6 +56,11 @@ function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { hasChanges } = useDialog();
+  const { width } = useWindowDimensions();
+  const isTitleCompact =
+    !!leading &&
+    (width < MIN_WIDTH_FOR_LARGE_TITLE ||
+      title.length > MAX_LARGE_TITLE_LENGTH);
 
   return (
     <BottomSheet
@@ -77,7 +86,7 @@ function SheetPanel({
             <Column gap="none" isFlexible>
               <AppText
                 role="heading"
-                variant="title"
+                variant={isTitleCompact ? 'heading' : 'title'}
                 maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
               >
                 {title}

@@ -4,7 +4,7 @@ import { type ColorName, createUseStyles, spacing } from '../theme';
 import { AppText } from './app-text.component';
 import { Card } from './card.component';
 
-export interface Stat {
+interface Stat {
   label: string;
   value: number;
   color?: ColorName;

@@ -1,11 +1,15 @@
-import type { Trip } from '../../core/api.generated';
+import type { Stop, Trip } from '../../core/api.generated';
+import { acceptsEvents } from './status-transition';
 import {
   isFinalForAction,
   listRemainingStops,
   listStopProgress,
   type StopProgress,
 } from './stop-progress';
-import { acceptsEvents } from './status-transition';
+import {
+  listTripPassengers,
+  type PassengerWithRecord,
+} from './trip-passengers';
 
 /** The stop that the driver chose as the next, or has arrived at. It exists on the phone only. */
 export interface StopSelection {
@@ -67,4 +71,18 @@ export function getStopName({ stop }: Pick<StopProgress, 'stop'>): string {
 export function countDone({ statuses, action }: StopProgress): number {
   return statuses.filter(({ status }) => isFinalForAction(status, action))
     .length;
+}
+
+export function findCentreStop(trip: Trip): Stop | undefined {
+  return trip.stopSnapshot.find(({ kind }) => kind === 'centre');
+}
+
+/** The passengers of `stop` whose status is not final for it. */
+export function listUnfinishedPassengers(
+  trip: Trip,
+  stop: StopProgress,
+): PassengerWithRecord[] {
+  return listTripPassengers(trip, stop.statuses).filter(
+    ({ record }) => !isFinalForAction(record.status, stop.action),
+  );
 }

@@ -44,6 +44,14 @@ export function getDropoffPlace(
   return isAtCentre ? 'centre' : 'home';
 }
 
+export function getDropoffPlaceOnTrip(
+  trip: Trip,
+  event: Pick<EventCreation, 'stopId' | 'dropoffLocation'>,
+): DropoffPlace {
+  const stop = trip.stopSnapshot.find(({ id }) => id === event.stopId);
+  return getDropoffPlace(event, trip.type, stop?.kind);
+}
+
 /** Returns the code with which the server refuses `event`, or undefined when it applies. */
 export function findRefusal(
   status: PassengerTripStatus,

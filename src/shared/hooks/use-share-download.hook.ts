@@ -10,7 +10,7 @@ import { useToast } from './use-toast.hook';
 
 const mimeTypes = { csv: 'text/csv', pdf: 'application/pdf' };
 
-export interface DownloadToShare {
+interface DownloadToShare {
   download: (api: ApiClient) => Promise<Download>;
   /** The e-mail subject. The file is named after it. */
   title: string;
@@ -19,7 +19,7 @@ export interface DownloadToShare {
   passengers?: { id: string; name: string }[];
 }
 
-export interface DownloadSharing {
+interface DownloadSharing {
   shareDownload: (file: DownloadToShare) => void;
   isSharing: boolean;
 }

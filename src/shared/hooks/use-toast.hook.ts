@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useDescribeError } from './use-describe-error.hook';
 
-export interface Toasts {
+interface Toasts {
   showSuccess: (message: string) => void;
   showFailure: (message: string) => void;
   /** Words a thrown value. Suits a mutation's `onError`. */

@@ -9,7 +9,7 @@ declare module 'i18next' {
   }
 }
 
-export const LANGUAGES: Language[] = ['en', 'es'];
+const LANGUAGES: Language[] = ['en', 'es'];
 
 /** Returns the first of `languageCodes` that the app has, or English. */
 export function selectLanguage(languageCodes: string[]): Language {

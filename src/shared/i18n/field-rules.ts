@@ -10,7 +10,7 @@ export const maxLengths = {
   email: 254,
 };
 
-export interface FieldRules {
+interface FieldRules {
   requiredName: z.ZodString;
   optionalName: z.ZodString;
   requiredText: z.ZodString;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { FamilyRide } from '../../../core/api.generated';
 import { AppText, Banner, Column } from '../../../shared/components';
 import { getFirstName } from '../../../shared/domain/person-name';
+import { NO_ESTIMATE } from '../../../shared/domain/travel-time';
 import { useFormatter } from '../../../shared/hooks';
 import { createUseStyles, spacing } from '../../../shared/theme';
 import { getRideState, isTrackingInterrupted } from '../domain/ride-state';
@@ -35,7 +36,7 @@ export function RideEstimate({
           color={time ? 'primary' : 'textMuted'}
           isCentered
         >
-          {time ? formatTime(time) : '—'}
+          {time ? formatTime(time) : NO_ESTIMATE}
         </AppText>
         <AppText variant="caption" color="textSecondary" isCentered>
           {ride.positionUpdatedAt

@@ -2,11 +2,10 @@ import type {
   SocketGreeting,
   SocketMessage,
 } from '../../../core/api.generated';
+import { getRetryDelayMs } from '../../../core/backoff';
 
 const CLOSE_CODE_UNAUTHENTICATED = 4401;
 const READY_TIMEOUT_MS = 15_000;
-const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 60_000;
 
 interface LiveSocketOptions {
   apiBaseUrl: string;
@@ -15,7 +14,7 @@ interface LiveSocketOptions {
   onUnauthenticated: () => void;
 }
 
-export interface LiveSocket {
+interface LiveSocket {
   /** Replaces the connection at once. One that outlived a suspension or a change of network may be dead. */
   reconnect: () => void;
   close: () => void;
@@ -42,13 +41,7 @@ export function openLiveSocket({
 
   function scheduleRetry(): void {
     disconnect();
-    const delayMs = Math.min(
-      FIRST_RETRY_DELAY_MS * 2 ** failureCount,
-      MAX_RETRY_DELAY_MS,
-    );
-    failureCount += 1;
-    // Jitter keeps every phone from returning at once after a server restart.
-    timer = setTimeout(connect, delayMs * (0.5 + Math.random() / 2));
+    timer = setTimeout(connect, getRetryDelayMs(failureCount++));
   }
 
   function connect(): void {

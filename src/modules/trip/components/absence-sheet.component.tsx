@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AbsenceReason } from '../../../core/api.generated';
-import { Avatar, Sheet } from '../../../shared/components';
 import type { PassengerWithRecord } from '../../../shared/domain/trip-passengers';
+import { useFeedback } from '../hooks/use-feedback.hook';
 import { useRecorder } from '../hooks/use-recorder.hook';
+import { PassengerSheet } from './passenger-sheet.component';
 import { ReasonForm } from './reason-form.component';
 
 const ABSENCE_REASONS: AbsenceReason[] = [
@@ -26,13 +27,14 @@ export function AbsenceSheet({
   onClose,
 }: AbsenceSheetProps): ReactElement {
   const { t } = useTranslation();
+  const giveFeedback = useFeedback();
   const { recordEvent } = useRecorder(passenger.record.tripId);
 
   const markAbsent = async (
     absentReason: AbsenceReason,
     text: string,
   ): Promise<void> => {
-    await recordEvent({
+    const isRecorded = await recordEvent({
       passengerId: passenger.id,
       stopId,
       action: 'absent',
@@ -41,16 +43,19 @@ export function AbsenceSheet({
       absentReason,
       reason: absentReason === 'other' ? text : undefined,
     });
+    if (isRecorded) {
+      giveFeedback(
+        'selection',
+        `${passenger.name}: ${t('common.status.Absent')}`,
+      );
+    }
     onClose();
   };
 
   return (
-    <Sheet
-      title={passenger.name}
+    <PassengerSheet
+      passenger={passenger}
       subtitle={t('trip.absence.question')}
-      leading={
-        <Avatar name={passenger.name} photoUrl={passenger.photoUrl} size={60} />
-      }
       onClose={onClose}
     >
       <ReasonForm<AbsenceReason>
@@ -61,6 +66,6 @@ export function AbsenceSheet({
         submitLabel={t('trip.absence.confirm')}
         onSubmit={markAbsent}
       />
-    </Sheet>
+    </PassengerSheet>
   );
 }

@@ -35,13 +35,16 @@ export function PassengerProfile({
 }: PassengerProfileProps): ReactElement {
   const { t } = useTranslation();
   const careChips = hasCareDetails ? listCareChips(t, trip, passenger) : [];
-  const careRow = careChips.length > 0 && (
+  const chipCount = careChips.length + (hasStatus ? 1 : 0);
+  const chips = (
     <Row gap="xs" isWrapping>
+      {hasStatus && <PassengerStatusChip trip={trip} passenger={passenger} />}
       {careChips.map(chip => (
         <Chip key={chip.label} {...chip} />
       ))}
     </Row>
   );
+  // Several chips would stack in the column beside the photo, so they get the full width.
   return (
     <Column gap="sm">
       <Row>
@@ -53,47 +56,50 @@ export function PassengerProfile({
               {caption}
             </AppText>
           )}
-          {hasStatus ? (
-            <Row>
-              <PassengerStatusChip trip={trip} passenger={passenger} />
-            </Row>
-          ) : (
-            careRow
-          )}
+          {chipCount === 1 && chips}
         </Column>
         {trailing}
       </Row>
-      {hasStatus && careRow}
+      {chipCount > 1 && chips}
     </Column>
   );
 }
 
+/** Only the needs and warnings that affect what the driver does next with `passenger`. */
 function listCareChips(
   t: TFunction,
   trip: Trip,
   passenger: PassengerWithRecord,
 ): ComponentProps<typeof Chip>[] {
+  const { status } = passenger.record;
+  if (status === 'DroppedOff' || status === 'Absent') {
+    return [];
+  }
   const chips: ComponentProps<typeof Chip>[] = passenger.assistance.map(
     assistance => ({
       icon: assistanceIcons[assistance],
       label: t(`common.assistance.${assistance}`),
     }),
   );
-  if (passenger.handoverRequired && trip.type === 'afternoon') {
+  if (
+    passenger.handoverRequired &&
+    trip.type === 'afternoon' &&
+    status === 'PickedUp'
+  ) {
     chips.push({
       icon: 'people',
       tone: 'primary',
       label: t('trip.passenger.mustBeMet'),
     });
   }
-  if (passenger.addedForDay) {
+  if (passenger.addedForDay && status === 'Pending') {
     chips.push({
       icon: 'add-circle',
       tone: 'primary',
       label: t('trip.passenger.addedForDay'),
     });
   }
-  if (passenger.missedMorningTrip && passenger.record.status === 'Pending') {
+  if (passenger.missedMorningTrip && status === 'Pending') {
     chips.push({
       icon: 'warning',
       tone: 'warning',

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, OptionRow, TextField } from '../../../shared/components';
+import { useDialogDiscardGuard } from '../../../shared/hooks';
 
 /** An event can carry two reasons, which together stay within the API's limit. */
 export const MAX_REASON_LENGTH = 500;
@@ -22,6 +23,7 @@ export function ReasonForm<Reason extends string>({
   const { t } = useTranslation();
   const [reason, setReason] = useState<Reason | 'other'>();
   const [typedText, setTypedText] = useState('');
+  useDialogDiscardGuard(reason === 'other' && typedText.trim() !== '');
   const text =
     reason === 'other'
       ? typedText.trim()

@@ -67,7 +67,7 @@ function ChangesBanner({ trip }: { trip: Trip }): ReactElement | null {
       tone="primary"
       icon="create-outline"
       title={t('trip.change.title')}
-      message={[...new Set(sentences)].join('\n')}
+      message={sentences.join('\n')}
       trailing={
         <IconButton
           icon="close"

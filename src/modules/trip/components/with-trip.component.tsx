@@ -1,16 +1,14 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import {
   type ComponentType,
   type FunctionComponent,
   memo,
-  type ReactElement,
   useDeferredValue,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Trip } from '../../../core/api.generated';
-import { EmptyState, Screen, ScrollBody } from '../../../shared/components';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTrip } from '../store/trip.selectors';
+import { MissingTrip } from './missing-trip.component';
 
 /** Gives `TripScreen` the trip that its route names, which a coordinator can withdraw at any time. */
 export function withTrip<Params extends { tripId: string }>(
@@ -28,26 +26,4 @@ export function withTrip<Params extends { tripId: string }>(
       <MissingTrip />
     );
   };
-}
-
-function MissingTrip(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Screen title={t('trip.withdrawn.screenTitle')}>
-      <ScrollBody>
-        <EmptyState
-          icon="swap-horizontal"
-          tone="warning"
-          title={t('trip.withdrawn.title')}
-          message={t('trip.withdrawn.message')}
-          action={{
-            label: t('trip.backToToday'),
-            onPress: () =>
-              navigation.navigate('Today', undefined, { pop: true }),
-          }}
-        />
-      </ScrollBody>
-    </Screen>
-  );
 }

@@ -1,4 +1,4 @@
-import { listTripChanges } from './trip-change';
+import { listTripChanges, mergeTripChanges } from './trip-change';
 
 const margaret = {
   id: 'margaret',
@@ -42,4 +42,15 @@ test("the driver's own record is no change", () => {
   expect(listTripChanges(trip, { ...trip, ...markAbsent('unwell') })).toEqual(
     [],
   );
+});
+
+test("a passenger's latest attendance change replaces the earlier one", () => {
+  const details = { kind: 'details', passengerName: 'Rosa' };
+  const returned = { kind: 'returned', passengerName: 'Rosa' };
+  const absent = { kind: 'absent', passengerName: 'Rosa' };
+
+  expect(mergeTripChanges([details, returned], [absent])).toEqual([
+    details,
+    absent,
+  ]);
 });

@@ -39,6 +39,27 @@ export function listTripChanges(previous: Trip, current: Trip): TripChange[] {
   return changes;
 }
 
+/** Appends `newChanges`. Each replaces the earlier change of its subject, which it may contradict. */
+export function mergeTripChanges(
+  changes: TripChange[],
+  newChanges: TripChange[],
+): TripChange[] {
+  const newSubjects = newChanges.map(getChangeSubject);
+  return [
+    ...changes.filter(
+      change => !newSubjects.includes(getChangeSubject(change)),
+    ),
+    ...newChanges,
+  ];
+}
+
+function getChangeSubject({ kind, passengerName }: TripChange): string {
+  const isAttendance = ['added', 'removed', 'absent', 'returned'].includes(
+    kind,
+  );
+  return `${isAttendance ? 'attendance' : kind}:${passengerName}`;
+}
+
 function getPassengerChangeKind(
   passenger: TripPassenger,
   previous: Trip,

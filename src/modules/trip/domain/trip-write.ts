@@ -7,7 +7,7 @@ import type {
 } from '../../../core/api.generated';
 import {
   applyEvent,
-  getDropoffPlace,
+  getDropoffPlaceOnTrip,
 } from '../../../shared/domain/status-transition';
 
 export type WriteRequest =
@@ -54,8 +54,7 @@ function applyWrite(trip: Trip, write: TripWrite): Trip {
         : trip;
     case 'event': {
       const event = write.body;
-      const stop = trip.stopSnapshot.find(({ id }) => id === event.stopId);
-      const dropoffPlace = getDropoffPlace(event, trip.type, stop?.kind);
+      const dropoffPlace = getDropoffPlaceOnTrip(trip, event);
       return {
         ...trip,
         statuses: trip.statuses.map(status =>

@@ -6,7 +6,7 @@ import type {
 } from '../../../core/api.generated';
 import {
   canApplyEvent,
-  getDropoffPlace,
+  getDropoffPlaceOnTrip,
 } from '../../../shared/domain/status-transition';
 import type { StopAction } from '../../../shared/domain/stop-progress';
 import type { PassengerWithRecord } from '../../../shared/domain/trip-passengers';
@@ -60,15 +60,14 @@ export function isReceiverRequired(
   passenger: TripPassenger,
   draft: EventDraft,
 ): boolean {
-  const stop = trip.stopSnapshot.find(({ id }) => id === draft.stopId);
   return (
     passenger.handoverRequired &&
     draft.action === 'dropoff' &&
-    getDropoffPlace(draft, trip.type, stop?.kind) === 'home'
+    getDropoffPlaceOnTrip(trip, draft) === 'home'
   );
 }
 
-export type CardIdentification =
+type CardIdentification =
   | { outcome: 'wrongPassenger' }
   | {
       outcome: 'accepted' | 'alreadyAccepted' | 'notOnBoard';

@@ -5,7 +5,7 @@ import type { PositionFix } from '../../../platform/location';
 import {
   acceptsEvents,
   findRefusal,
-  getDropoffPlace,
+  getDropoffPlaceOnTrip,
 } from '../../../shared/domain/status-transition';
 import {
   countOnBoard,
@@ -64,8 +64,7 @@ export function queueEvent(
     lng: freshFix?.lng ?? null,
     tripFetchedAt: trip.fetchedAt,
   };
-  const stop = trip.stopSnapshot.find(({ id }) => id === draft.stopId);
-  const place = getDropoffPlace(body, trip.type, stop?.kind);
+  const place = getDropoffPlaceOnTrip(trip, body);
   if (findRefusal(passenger.record, body, place, passenger.handoverRequired)) {
     return false;
   }

@@ -1,5 +1,6 @@
 import type { Store } from '@reduxjs/toolkit';
 import { classifyError } from '../../../core/api-error';
+import { getRetryDelayMs } from '../../../core/backoff';
 import type { RootState } from '../../../store/store';
 import { findNextWrite, type TripWrite } from '../domain/trip-write';
 import {
@@ -7,9 +8,6 @@ import {
   writeRefused,
   writeSent,
 } from '../store/write-queue.slice';
-
-const FIRST_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 60_000;
 
 interface WriteSenderOptions {
   store: Store<RootState>;
@@ -90,13 +88,4 @@ export function startWriteSender({
   const unsubscribe = store.subscribe(sendNextWrite);
   void sendNextWrite();
   return { retryNow, stop };
-}
-
-/** The jitter keeps a fleet from retrying in step after a server outage. */
-function getRetryDelayMs(failureCount: number): number {
-  const delayMs = Math.min(
-    FIRST_RETRY_DELAY_MS * 2 ** failureCount,
-    MAX_RETRY_DELAY_MS,
-  );
-  return delayMs * (0.5 + Math.random() / 2);
 }

@@ -2,7 +2,11 @@ import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { Trip } from '../../../core/api.generated';
 import type { StopSelection } from '../../../shared/domain/itinerary';
 import { signedOut } from '../../auth';
-import { listTripChanges, type TripChange } from '../domain/trip-change';
+import {
+  listTripChanges,
+  mergeTripChanges,
+  type TripChange,
+} from '../domain/trip-change';
 import {
   isOlderCopy,
   removeCredential,
@@ -52,9 +56,13 @@ export const tripCacheSlice = createSlice({
       } else if (isOlderCopy(copy, cached.copy)) {
         return;
       } else {
-        cached.unreadChanges.push(
-          ...listTripChanges(current(cached.copy), copy),
-        );
+        const changes = listTripChanges(current(cached.copy), copy);
+        if (changes.length > 0) {
+          cached.unreadChanges = mergeTripChanges(
+            cached.unreadChanges,
+            changes,
+          );
+        }
         cached.copy = copy;
       }
       state.sentWrites = state.sentWrites.filter(

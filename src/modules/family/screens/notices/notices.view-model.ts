@@ -6,7 +6,7 @@ import { getDateInTimezone } from '../../../../shared/domain/calendar';
 import { useTimezone, useToast } from '../../../../shared/hooks';
 import { useMarkNoticesRead, useNotices } from '../../family.queries';
 
-export interface NoticeDay {
+interface NoticeDay {
   date: string;
   notices: Notice[];
 }

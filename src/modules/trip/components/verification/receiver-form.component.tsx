@@ -9,6 +9,7 @@ import {
   TextField,
 } from '../../../../shared/components';
 import { getFirstName } from '../../../../shared/domain/person-name';
+import { useDialogDiscardGuard } from '../../../../shared/hooks';
 import { maxLengths } from '../../../../shared/i18n/field-rules';
 
 interface ReceiverFormProps {
@@ -24,6 +25,7 @@ export function ReceiverForm({
   const { t } = useTranslation();
   const [typedName, setTypedName] = useState('');
   const name = typedName.trim();
+  useDialogDiscardGuard(name !== '');
   const hasContacts = passenger.contacts.length > 0;
   const submitName = (): void => {
     if (name) {

@@ -12,12 +12,14 @@ import { countDone } from '../../../../shared/domain/itinerary';
 import type { StopProgress } from '../../../../shared/domain/stop-progress';
 import { listTripPassengers } from '../../../../shared/domain/trip-passengers';
 import { type CardMethod, identifyCard } from '../../domain/verification';
+import { describeStopProgress } from '../../progress-text';
 import { Acceptance } from './acceptance.component';
 import { CardReader } from './card-reader.component';
 import { MethodSelector } from './method-selector.component';
 import { ReceiverForm } from './receiver-form.component';
 import { useCheckMethods } from './use-check-methods.hook';
-import { useCheckOutcome, useCloseWhenDone } from './use-check-outcome.hook';
+import { useCheckOutcome } from './use-check-outcome.hook';
+import { useCloseWhenDone } from './use-close-when-done.hook';
 
 /** A card that has been out of view for this long is a new scan when it returns. */
 const SCAN_GAP_MS = 2000;
@@ -36,11 +38,7 @@ export function ScanCardsSheet({
 }: ScanCardsSheetProps): ReactElement {
   const { t } = useTranslation();
   useCloseWhenDone(stop.isFinal, onClose);
-  const progress = t('trip.stop.progress', {
-    action: t(`common.action.${stop.action}`),
-    doneCount: countDone(stop),
-    totalCount: stop.statuses.length,
-  });
+  const progress = describeStopProgress(stop, t);
   return (
     <Sheet
       title={t('trip.stop.scanCards')}
@@ -142,14 +140,14 @@ function ContinuousScanner({
             onChange={methods.selectMethod}
           />
           <CardReader methods={methods} isActive onCard={checkCard} />
+          <AppText color="textSecondary" isCentered>
+            {t(
+              methods.method
+                ? 'verification.scanHint'
+                : 'verification.noReader',
+            )}
+          </AppText>
         </>
-      )}
-      {!stop.isFinal && (
-        <AppText color="textSecondary" isCentered>
-          {t(
-            methods.method ? 'verification.scanHint' : 'verification.noReader',
-          )}
-        </AppText>
       )}
     </>
   );

@@ -1,22 +1,21 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { v4 as createUuid } from 'uuid';
 import type { Trip } from '../../../../core/api.generated';
-import { usePlatform } from '../../../../platform/platform.context';
 import type { StopAction } from '../../../../shared/domain/stop-progress';
 import type { PassengerWithRecord } from '../../../../shared/domain/trip-passengers';
+import { useAppSelector } from '../../../../store/hooks';
 import {
   type EventDraft,
   isReceiverRequired,
   RESULTING_STATUSES,
 } from '../../domain/verification';
+import { useFeedback } from '../../hooks/use-feedback.hook';
 import { useRecorder } from '../../hooks/use-recorder.hook';
+import { selectRefusedWrites } from '../../store/trip.selectors';
 
-/** Long enough to see the passenger's photo before the sheet closes. */
-const ACCEPTANCE_DURATION_MS = 1200;
-
-export type CheckOutcome =
-  | { kind: 'accepted'; passenger: PassengerWithRecord }
+type CheckOutcome =
+  | { kind: 'accepted'; passenger: PassengerWithRecord; clientId: string }
   | {
       kind: 'awaitingReceiver';
       passenger: PassengerWithRecord;
@@ -35,50 +34,54 @@ export interface CheckOutcomes {
   clearOutcome: () => void;
 }
 
-/** The result of the latest check, which is also felt and announced. */
+/** The result of the latest check. Each result also triggers a haptic and an announcement. */
 export function useCheckOutcome(trip: Trip, action: StopAction): CheckOutcomes {
   const { t } = useTranslation();
-  const { device } = usePlatform();
+  const giveFeedback = useFeedback();
   const { recordEvent } = useRecorder(trip.id);
   const [outcome, setOutcome] = useState<CheckOutcome>();
+
+  const rejectCheck = useCallback(
+    (title: string, hint: string) => {
+      giveFeedback('failure', title);
+      setOutcome({ kind: 'rejected', title, hint });
+    },
+    [giveFeedback],
+  );
+
+  // The sheet covers the queue's banner, and would otherwise keep showing a refused event as accepted.
+  const refusedWrites = useAppSelector(selectRefusedWrites);
+  useEffect(() => {
+    if (
+      outcome?.kind === 'accepted' &&
+      refusedWrites.some(({ body }) => body.clientId === outcome.clientId)
+    ) {
+      rejectCheck(
+        t('verification.refused', { name: outcome.passenger.name }),
+        t('trip.queue.refusedHint'),
+      );
+    }
+  }, [outcome, refusedWrites, rejectCheck, t]);
 
   return {
     outcome,
     acceptCheck: async (passenger, draft) => {
       if (!draft.receivedBy && isReceiverRequired(trip, passenger, draft)) {
-        device.triggerHaptic('selection');
-        setOutcome({ kind: 'awaitingReceiver', passenger, draft });
-      } else if (await recordEvent(draft)) {
-        device.triggerHaptic('success');
-        const status = t(`common.status.${RESULTING_STATUSES[action]}`);
-        AccessibilityInfo.announceForAccessibility(
-          `${passenger.name}: ${status}`,
+        giveFeedback(
+          'selection',
+          t('verification.receiver.question', { name: passenger.name }),
         );
-        setOutcome({ kind: 'accepted', passenger });
+        setOutcome({ kind: 'awaitingReceiver', passenger, draft });
+        return;
+      }
+      const clientId = draft.clientId ?? createUuid();
+      if (await recordEvent({ ...draft, clientId })) {
+        const status = t(`common.status.${RESULTING_STATUSES[action]}`);
+        giveFeedback('success', `${passenger.name}: ${status}`);
+        setOutcome({ kind: 'accepted', passenger, clientId });
       }
     },
-    rejectCheck: (title, hint) => {
-      device.triggerHaptic('failure');
-      AccessibilityInfo.announceForAccessibility(title);
-      setOutcome({ kind: 'rejected', title, hint });
-    },
+    rejectCheck,
     clearOutcome: () => setOutcome(undefined),
   };
-}
-
-export function useCloseWhenDone(isDone: boolean, onClose: () => void): void {
-  const onCloseRef = useRef(onClose);
-  useEffect(() => {
-    onCloseRef.current = onClose;
-  }, [onClose]);
-  useEffect(() => {
-    if (!isDone) {
-      return;
-    }
-    const timer = setTimeout(
-      () => onCloseRef.current(),
-      ACCEPTANCE_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [isDone]);
 }

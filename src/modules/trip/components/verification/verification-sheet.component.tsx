@@ -1,30 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Trip } from '../../../../core/api.generated';
-import {
-  AppText,
-  Avatar,
-  Banner,
-  Button,
-  Sheet,
-} from '../../../../shared/components';
+import { AppText, Banner, Button } from '../../../../shared/components';
 import { getStopName } from '../../../../shared/domain/itinerary';
 import { canApplyEvent } from '../../../../shared/domain/status-transition';
 import {
   findTripPassenger,
   type PassengerWithRecord,
 } from '../../../../shared/domain/trip-passengers';
-import {
-  MAX_FAILURE_COUNT,
-  type VerificationTarget,
-} from '../../domain/verification';
+import type { VerificationTarget } from '../../domain/verification';
+import { PassengerSheet } from '../passenger-sheet.component';
 import { Acceptance } from './acceptance.component';
 import { CardReader } from './card-reader.component';
 import { FaceCheck } from './face-check.component';
 import { MethodSelector } from './method-selector.component';
 import { OverrideForm } from './override-form.component';
 import { ReceiverForm } from './receiver-form.component';
-import { useCloseWhenDone } from './use-check-outcome.hook';
+import { useCloseWhenDone } from './use-close-when-done.hook';
 import { useVerificationViewModel } from './verification.view-model';
 
 interface VerificationSheetProps {
@@ -52,20 +44,17 @@ export function VerificationSheet({
   const stop = trip.stopSnapshot.find(({ id }) => id === target.stopId);
   const place = stop ? getStopName({ stop }) : target.dropoffLocation;
   return (
-    <Sheet
-      title={passenger.name}
+    <PassengerSheet
+      passenger={passenger}
       subtitle={
         place
           ? t(`verification.place.${target.action}`, { place })
           : t(`common.action.${target.action}`)
       }
-      leading={
-        <Avatar name={passenger.name} photoUrl={passenger.photoUrl} size={60} />
-      }
       onClose={onClose}
     >
       <VerificationSteps trip={trip} passenger={passenger} target={target} />
-    </Sheet>
+    </PassengerSheet>
   );
 }
 
@@ -83,7 +72,7 @@ function VerificationSteps({
   const {
     outcome,
     methods,
-    failureCount,
+
     faceUnavailableReason,
     isOverrideOffered,
   } = model;
@@ -119,21 +108,8 @@ function VerificationSteps({
   }
 
   const isFace = methods.method === 'face';
-  const attempt = t(
-    failureCount <= MAX_FAILURE_COUNT
-      ? 'verification.attempt'
-      : 'verification.extraAttempt',
-    {
-      number: failureCount,
-      limit: MAX_FAILURE_COUNT,
-    },
-  );
   const rejection = outcome && (
-    <Banner
-      tone="danger"
-      title={outcome.title}
-      message={`${attempt} ${outcome.hint}`}
-    />
+    <Banner tone="danger" title={outcome.title} message={outcome.hint} />
   );
   const faceMessage =
     faceUnavailableReason && t(`verification.face.${faceUnavailableReason}`);

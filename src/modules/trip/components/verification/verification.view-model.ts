@@ -26,7 +26,6 @@ interface VerificationViewModel extends Pick<
   'outcome' | 'acceptCheck'
 > {
   methods: CheckMethods;
-  failureCount: number;
   /** Why a face check cannot run, or why the last one could not. */
   faceUnavailableReason: FaceUnavailableReason | undefined;
   isFaceDisabled: boolean;
@@ -89,9 +88,16 @@ export function useVerificationViewModel(
       result: 'fail',
       ...fields,
     });
+    const number = failureCount + 1;
+    const attempt = t(
+      number <= MAX_FAILURE_COUNT
+        ? 'verification.attempt'
+        : 'verification.extraAttempt',
+      { number, limit: MAX_FAILURE_COUNT },
+    );
     rejectCheck(
       t(`verification.${cause}.title`),
-      t(`verification.${cause}.hint`),
+      `${attempt} ${t(`verification.${cause}.hint`)}`,
     );
   };
 
@@ -109,7 +115,6 @@ export function useVerificationViewModel(
     outcome,
     acceptCheck,
     methods,
-    failureCount,
     faceUnavailableReason,
     isFaceDisabled: faceDisabledReason !== undefined,
     isOverrideOffered:
@@ -164,12 +169,14 @@ export function useVerificationViewModel(
         selectMethod('face');
       }
     },
-    submitOverride: reason =>
-      acceptCheck(passenger, {
+    submitOverride: async reason => {
+      await acceptCheck(passenger, {
         ...target,
         method: 'manual',
         result: 'success',
         reason: target.reason ? `${target.reason}; ${reason}` : reason,
-      }),
+      });
+      setIsOverrideOpen(false);
+    },
   };
 }

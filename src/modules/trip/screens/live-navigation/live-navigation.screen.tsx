@@ -3,18 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Trip } from '../../../../core/api.generated';
-import { Button, EmptyState, Screen } from '../../../../shared/components';
+import {
+  Button,
+  type ButtonProps,
+  EmptyState,
+  Screen,
+} from '../../../../shared/components';
 import type { StopProgress } from '../../../../shared/domain/stop-progress';
-import { countOnBoard } from '../../../../shared/domain/trip-passengers';
 import { createUseStyles, radii, spacing } from '../../../../shared/theme';
 import { PermissionBanner } from '../../components/permission-banner.component';
 import { TripActions } from '../../components/trip-actions.component';
 import { TripBanners } from '../../components/trip-banners.component';
 import { TripMap } from '../../components/trip-map.component';
 import { isAtStop } from '../../domain/position';
-import { useDescribeProgress } from '../../hooks/use-describe-progress.hook';
 import { useOpenDirections } from '../../hooks/use-open-directions.hook';
 import { usePosition } from '../../hooks/use-position.hook';
+import { describeOccupancy, describeTripProgress } from '../../progress-text';
 import { useLiveNavigationViewModel } from './live-navigation.view-model';
 import { NextStopCard } from './next-stop-card.component';
 
@@ -24,7 +28,7 @@ export function LiveNavigationScreen({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
   const { itinerary, confirmArrival, openStop } =
     useLiveNavigationViewModel(trip);
-  const progress = useDescribeProgress(itinerary);
+  const progress = describeTripProgress(itinerary, t);
   const stop = trip.isOpen ? itinerary.currentStop : undefined;
 
   const renderFooter = (): ReactElement => {
@@ -39,21 +43,28 @@ export function LiveNavigationScreen({ trip }: { trip: Trip }): ReactElement {
         />
       );
     }
-    return itinerary.hasArrived ? (
-      <Button
-        label={t('trip.navigation.openStop')}
-        icon="people"
-        onPress={() => openStop(stop)}
-      />
-    ) : (
-      <TravelButtons stop={stop} onArrive={() => confirmArrival(stop)} />
+    if (!itinerary.hasArrived) {
+      return (
+        <TravelButtons stop={stop} onArrive={() => confirmArrival(stop)} />
+      );
+    }
+    return (
+      <>
+        {/* Arrived may have been pressed too early, and Depart is not available yet. */}
+        {!stop.isFinal && <NavigateButton stop={stop} variant="outline" />}
+        <Button
+          label={t('trip.navigation.openStop')}
+          icon="people"
+          onPress={() => openStop(stop)}
+        />
+      </>
     );
   };
 
   return (
     <Screen
       title={stop ? progress : t('trip.noStopsLeft')}
-      subtitle={`${trip.name} · ${t('trip.onBoard', { count: countOnBoard(trip) })}`}
+      subtitle={describeOccupancy(trip, t)}
       actions={<TripActions trip={trip} />}
       footer={renderFooter()}
     >
@@ -87,7 +98,7 @@ export function LiveNavigationScreen({ trip }: { trip: Trip }): ReactElement {
   );
 }
 
-/** Arrived becomes the dominant button at the stop. The buttons never change places. */
+/** Arrived becomes the dominant button at the stop. The buttons never change position. */
 function TravelButtons({
   stop,
   onArrive,
@@ -96,23 +107,36 @@ function TravelButtons({
   onArrive: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const openDirections = useOpenDirections();
   const { fix, now } = usePosition();
   const isNear = isAtStop(fix, stop.stop, now);
   return (
     <>
-      <Button
-        label={t('trip.navigation.navigate')}
-        icon="navigate"
-        variant={isNear ? 'outline' : 'primary'}
-        onPress={() => openDirections(stop.stop)}
-      />
+      <NavigateButton stop={stop} variant={isNear ? 'outline' : 'primary'} />
       <Button
         label={t('trip.arrival.arrived')}
         variant={isNear ? 'primary' : 'outline'}
         onPress={onArrive}
       />
     </>
+  );
+}
+
+function NavigateButton({
+  stop,
+  variant,
+}: {
+  stop: StopProgress;
+  variant: ButtonProps['variant'];
+}): ReactElement {
+  const { t } = useTranslation();
+  const openDirections = useOpenDirections();
+  return (
+    <Button
+      label={t('trip.navigation.navigate')}
+      icon="navigate"
+      variant={variant}
+      onPress={() => openDirections(stop.stop)}
+    />
   );
 }
 

@@ -186,3 +186,13 @@ test('a trip that is given to another driver closes, and tracking stops', async 
     isKeptAwake: false,
   });
 });
+
+test('directions stay available after an early Arrived', async () => {
+  const { arriveAt, device } = await openRunningTrip();
+  await arriveAt(0);
+  await pressButton('Back');
+
+  await pressButton('Navigate in Google Maps');
+
+  expect((await device.getState()).openedUrls).toHaveLength(1);
+});

@@ -12,15 +12,13 @@ import {
   SectionHeader,
 } from '../../../../shared/components';
 import {
+  findCentreStop,
   getStopName,
   type Itinerary,
+  listUnfinishedPassengers,
 } from '../../../../shared/domain/itinerary';
-import {
-  isFinalForAction,
-  type StopProgress,
-} from '../../../../shared/domain/stop-progress';
+import type { StopProgress } from '../../../../shared/domain/stop-progress';
 import { NO_ESTIMATE } from '../../../../shared/domain/travel-time';
-import { listTripPassengers } from '../../../../shared/domain/trip-passengers';
 import { useFormatter } from '../../../../shared/hooks';
 import { PassengerProfile } from '../../components/passenger-profile.component';
 import { TripBanners } from '../../components/trip-banners.component';
@@ -46,10 +44,8 @@ export function NextStopCard({
 }: NextStopCardProps): ReactElement {
   const { t } = useTranslation();
   const openDirections = useOpenDirections();
-  const centre = trip.stopSnapshot.find(({ kind }) => kind === 'centre');
-  const passengers = listTripPassengers(trip, stop.statuses).filter(
-    ({ record }) => !isFinalForAction(record.status, stop.action),
-  );
+  const centre = findCentreStop(trip);
+  const passengers = listUnfinishedPassengers(trip, stop);
   const isGroup =
     stop.stop.kind === 'centre' || passengers.length > MAX_PROFILE_COUNT;
   const { address } = stop.stop;
@@ -64,7 +60,9 @@ export function NextStopCard({
                 : 'trip.navigation.nextStop',
             )}
           />
-          <AppText variant="title">{getStopName(stop)}</AppText>
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+            {getStopName(stop)}
+          </AppText>
           {!!address && address !== getStopName(stop) && (
             <AppText variant="caption" color="textSecondary">
               {address}
@@ -74,6 +72,28 @@ export function NextStopCard({
         {!itinerary.hasArrived && <Eta stop={stop} />}
       </Row>
       <TripBanners trip={trip} />
+      {stop.isDeferred && !stop.isFinal && centre && (
+        <>
+          <Banner
+            tone="warning"
+            title={t('common.stop.secondVisit')}
+            message={t('trip.stop.secondVisitHint')}
+          />
+          <Button
+            label={t('trip.navigation.navigateToCentre')}
+            icon="business"
+            variant="tinted"
+            isCompact
+            onPress={() => openDirections(centre)}
+          />
+          <Button
+            label={t('trip.navigation.atCentre')}
+            variant="text"
+            isCompact
+            onPress={onOpen}
+          />
+        </>
+      )}
       {isGroup
         ? passengers.length > 0 && (
             <Row isWrapping>
@@ -97,28 +117,6 @@ export function NextStopCard({
               )}
             </Fragment>
           ))}
-      {stop.isDeferred && !stop.isFinal && centre && (
-        <>
-          <Banner
-            tone="warning"
-            title={t('common.stop.secondVisit')}
-            message={t('trip.stop.secondVisitHint')}
-          />
-          <Button
-            label={t('trip.navigation.navigateToCentre')}
-            icon="business"
-            variant="tinted"
-            isCompact
-            onPress={() => openDirections(centre)}
-          />
-          <Button
-            label={t('trip.navigation.atCentre')}
-            variant="text"
-            isCompact
-            onPress={onOpen}
-          />
-        </>
-      )}
     </>
   );
 }

@@ -3,14 +3,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import {
-  Avatar,
-  Button,
-  FormTextField,
-  Sheet,
-} from '../../../../shared/components';
+import { Button, FormTextField } from '../../../../shared/components';
 import type { PassengerWithRecord } from '../../../../shared/domain/trip-passengers';
+import { useDialogDiscardGuard } from '../../../../shared/hooks';
 import { createFieldRules } from '../../../../shared/i18n/field-rules';
+import { PassengerSheet } from '../../components/passenger-sheet.component';
 import { MAX_REASON_LENGTH } from '../../components/reason-form.component';
 import type { VerificationTarget } from '../../domain/verification';
 
@@ -26,16 +23,14 @@ export function OtherLocationSheet({
   ...formProps
 }: OtherLocationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { name, photoUrl } = formProps.passenger;
   return (
-    <Sheet
-      title={name}
+    <PassengerSheet
+      passenger={formProps.passenger}
       subtitle={t('trip.dropoff.elsewhere')}
-      leading={<Avatar name={name} photoUrl={photoUrl} size={60} />}
       onClose={onClose}
     >
       <OtherLocationForm {...formProps} />
-    </Sheet>
+    </PassengerSheet>
   );
 }
 
@@ -45,7 +40,7 @@ function OtherLocationForm({
 }: Omit<OtherLocationSheetProps, 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const rules = createFieldRules(t);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: { dropoffLocation: '', reason: '' },
     resolver: zodResolver(
       z.object({
@@ -54,6 +49,7 @@ function OtherLocationForm({
       }),
     ),
   });
+  useDialogDiscardGuard(formState.isDirty);
   return (
     <>
       <FormTextField

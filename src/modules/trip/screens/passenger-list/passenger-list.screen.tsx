@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Trip } from '../../../../core/api.generated';
+import type { Trip, TripPassenger } from '../../../../core/api.generated';
 import {
   ActionSheet,
   CardList,
@@ -10,20 +10,20 @@ import {
   FilterChips,
   IconButton,
   Screen,
-  statusAppearances,
 } from '../../../../shared/components';
 import {
-  countOnBoard,
   filterByStatus,
   PASSENGER_STATUSES,
 } from '../../../../shared/domain/trip-passengers';
 import { useDescribeRecord } from '../../../../shared/hooks';
 import { spacing } from '../../../../shared/theme';
 import { AbsenceSheet } from '../../components/absence-sheet.component';
+import { CallButton } from '../../components/call-button.component';
 import { PassengerProfile } from '../../components/passenger-profile.component';
 import { TripBanners } from '../../components/trip-banners.component';
 import { VerificationSheet } from '../../components/verification/verification-sheet.component';
 import { useCallActions } from '../../hooks/use-call-actions.hook';
+import { describeOccupancy } from '../../progress-text';
 import { useRefreshTrips } from '../../trip.queries';
 import { OtherLocationSheet } from './other-location-sheet.component';
 import {
@@ -47,11 +47,13 @@ export function PassengerListScreen({ trip }: { trip: Trip }): ReactElement {
   } = usePassengerListViewModel(trip);
   const closeSheet = (): void => setSheet(undefined);
 
+  const describeAssistance = ({ assistance }: TripPassenger): string =>
+    assistance.map(need => t(`common.assistance.${need}`)).join(' · ');
+
   const choices: Choice<StatusFilter>[] = [
     { value: 'all', label: `${t('trip.passengers.all')} ${passengers.length}` },
     ...PASSENGER_STATUSES.map(status => ({
       value: status,
-      icon: statusAppearances[status].icon,
       label: `${t(`common.status.${status}`)} ${filterByStatus(passengers, status).length}`,
     })),
   ];
@@ -59,7 +61,7 @@ export function PassengerListScreen({ trip }: { trip: Trip }): ReactElement {
   return (
     <Screen
       title={t('trip.passengers.title')}
-      subtitle={`${trip.name} · ${t('trip.onBoard', { count: countOnBoard(trip) })}`}
+      subtitle={describeOccupancy(trip, t)}
     >
       <CardList
         items={shownPassengers}
@@ -90,9 +92,11 @@ export function PassengerListScreen({ trip }: { trip: Trip }): ReactElement {
             <PassengerProfile
               trip={trip}
               passenger={passenger}
-              caption={describeLastEvent(passenger.record)}
+              caption={
+                describeLastEvent(passenger.record) ||
+                describeAssistance(passenger)
+              }
               hasStatus
-              hasCareDetails
               trailing={
                 listActions(passenger).length > 0 ? (
                   <IconButton
@@ -103,7 +107,9 @@ export function PassengerListScreen({ trip }: { trip: Trip }): ReactElement {
                     })}
                     onPress={() => setSheet({ kind: 'actions', passenger })}
                   />
-                ) : undefined
+                ) : (
+                  <CallButton passenger={passenger} />
+                )
               }
             />
           </View>

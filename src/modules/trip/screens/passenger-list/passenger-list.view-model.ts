@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PassengerStatus, Trip } from '../../../../core/api.generated';
 import type { SheetAction } from '../../../../shared/components';
+import { findCentreStop } from '../../../../shared/domain/itinerary';
 import { canApplyEvent } from '../../../../shared/domain/status-transition';
 import {
   filterByStatus,
@@ -42,7 +43,7 @@ export function usePassengerListViewModel(trip: Trip): PassengerListViewModel {
     const isOnBoard = status === 'PickedUp';
     const canChooseDropoffStop =
       isOnBoard && (!isInProgress || handoverFailedAt !== undefined);
-    const centre = trip.stopSnapshot.find(({ kind }) => kind === 'centre');
+    const centre = findCentreStop(trip);
     const home = trip.stopSnapshot.find(stop =>
       stop.passengerIds.includes(passenger.id),
     );

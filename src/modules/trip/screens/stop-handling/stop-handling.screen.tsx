@@ -2,11 +2,12 @@ import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Trip } from '../../../../core/api.generated';
 import { Button, Screen } from '../../../../shared/components';
-import { countDone, getStopName } from '../../../../shared/domain/itinerary';
+import { getStopName } from '../../../../shared/domain/itinerary';
 import { AbsenceSheet } from '../../components/absence-sheet.component';
 import { TripActions } from '../../components/trip-actions.component';
 import { ScanCardsSheet } from '../../components/verification/scan-cards-sheet.component';
 import { VerificationSheet } from '../../components/verification/verification-sheet.component';
+import { describeStopProgress } from '../../progress-text';
 import { useStopHandlingViewModel } from './stop-handling.view-model';
 import { StopPassengerList } from './stop-passenger-list.component';
 
@@ -50,11 +51,7 @@ export function StopHandlingScreen({
       title={stop ? getStopName(stop) : trip.name}
       subtitle={
         stop && stop.statuses.length > 0
-          ? t('trip.stop.progress', {
-              action: t(`common.action.${stop.action}`),
-              doneCount: countDone(stop),
-              totalCount: stop.statuses.length,
-            })
+          ? describeStopProgress(stop, t)
           : undefined
       }
       actions={<TripActions trip={trip} />}

@@ -155,7 +155,7 @@ test('Nobody home frees Depart and lists the passenger as a last stop', async ()
   await pressButton('Depart');
 
   expect(await screen.findByText('Stop 3 of 4')).toBeVisible();
-  expect(screen.getByText('Northside · 2 on board')).toBeVisible();
+  expect(screen.getByText('2 on board · Northside')).toBeVisible();
 });
 
 test('a deferred passenger can be dropped off at the centre, without a receiver', async () => {
@@ -196,4 +196,49 @@ test('the afternoon driver sees who did not come in that morning', async () => {
   await advanceTime(10_000);
 
   expect(screen.getByText('Did not come in this morning')).toBeVisible();
+});
+
+test.each(['Scan cards', 'Verify: Margaret Ellis'])(
+  'the sheet of "%s" replaces its success when the server refuses the event',
+  async buttonName => {
+    const { run, server, device } = await openStop();
+    server.failRequests('POST /trips/*/events', 409, {
+      code: 'wrong_passenger',
+      message: 'refused',
+    });
+    await pressButton(buttonName);
+
+    await device.holdUpCard(run.passengers[0].qrToken);
+
+    expect(
+      await screen.findByText('Not accepted: Margaret Ellis'),
+    ).toBeVisible();
+  },
+);
+
+test('closing a sheet with a typed reason asks first', async () => {
+  await openStop();
+  await pressButton('Mark absent: Margaret Ellis');
+  await chooseOption('Other');
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'At the dentist');
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeVisible();
+});
+
+test('"Must be met" is shown at the home and not at the pickup', async () => {
+  const { run, device, arriveAt } = await openStop({
+    type: 'afternoon',
+    passengers: [mustBeMet],
+  });
+  expect(screen.queryByText('Must be met')).not.toBeOnTheScreen();
+
+  await pressButton('Scan cards');
+  await device.holdUpCard(run.passengers[0].qrToken);
+  await waitForSheetToClose();
+  await pressButton('Depart');
+  await arriveAt(1);
+
+  expect(await screen.findByText('Must be met')).toBeVisible();
 });

@@ -3,16 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import type { Trip } from '../../../../core/api.generated';
-import { findServableStop } from '../../../../shared/domain/itinerary';
+import {
+  findServableStop,
+  listUnfinishedPassengers,
+} from '../../../../shared/domain/itinerary';
 import { getFirstName } from '../../../../shared/domain/person-name';
-import {
-  isFinalForAction,
-  type StopProgress,
-} from '../../../../shared/domain/stop-progress';
-import {
-  listTripPassengers,
-  type PassengerWithRecord,
-} from '../../../../shared/domain/trip-passengers';
+import type { StopProgress } from '../../../../shared/domain/stop-progress';
+import type { PassengerWithRecord } from '../../../../shared/domain/trip-passengers';
 import { useFormatter } from '../../../../shared/hooks';
 import type { VerificationTarget } from '../../domain/verification';
 import { useItinerary } from '../../hooks/use-itinerary.hook';
@@ -50,9 +47,7 @@ export function useStopHandlingViewModel(
     if (!stop || stop.isFinal) {
       return undefined;
     }
-    const unfinished = listTripPassengers(trip, stop.statuses).filter(
-      ({ record }) => !isFinalForAction(record.status, stop.action),
-    );
+    const unfinished = listUnfinishedPassengers(trip, stop);
     const count = unfinished.length;
     const names =
       count > MAX_NAME_COUNT

@@ -25,9 +25,9 @@ import {
 import { useFormatter } from '../../../../shared/hooks';
 import { createUseStyles } from '../../../../shared/theme';
 import { useAppSelector } from '../../../../store/hooks';
-import { useDescribeProgress } from '../../hooks/use-describe-progress.hook';
 import { useItinerary } from '../../hooks/use-itinerary.hook';
 import { useTripNavigation } from '../../hooks/use-trip-navigation.hook';
+import { describeTripProgress } from '../../progress-text';
 
 export function TripCard({ trip }: { trip: Trip }): ReactElement {
   const styles = useStyles();
@@ -61,7 +61,7 @@ export function OpenTripCard({
   const { formatDate } = useFormatter();
   const { resumeTrip } = useTripNavigation(trip.id);
   const itinerary = useItinerary(trip);
-  const progress = useDescribeProgress(itinerary);
+  const progress = describeTripProgress(itinerary, t);
   const onBoardCount = countOnBoard(trip);
   return (
     <Card style={styles.open}>
@@ -107,7 +107,11 @@ function TripHeading({ trip }: { trip: Trip }): ReactElement {
   const details = [
     t(`common.routeType.${trip.type}`),
     formatTimeOfDay(trip.plannedStart),
-    t('common.stopCount', { count: trip.stopSnapshot.length }),
+    // A no-break space keeps the number beside its noun when the line wraps.
+    t('common.stopCount', { count: trip.stopSnapshot.length }).replace(
+      ' ',
+      '\u00a0',
+    ),
   ];
   return (
     <Row>
@@ -115,7 +119,7 @@ function TripHeading({ trip }: { trip: Trip }): ReactElement {
       <Column gap="none" isFlexible>
         <AppText variant="heading">{trip.name}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {details.join(' · ')}
+          {details.join('\u00a0· ')}
         </AppText>
       </Column>
       <Icon name="chevron-forward" size={18} color="textMuted" />

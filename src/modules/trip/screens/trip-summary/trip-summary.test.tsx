@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   openRunningTrip,
   pressButton,
@@ -63,4 +64,25 @@ test('End trip names a Pending passenger, who then shows as "Not picked up"', as
   await pressButton('End anyway');
 
   expect(await screen.findByText('Not picked up')).toBeVisible();
+});
+
+test('a ride after the vehicle check needs a new check', async () => {
+  const { run, advanceTime } = await openSummary(markEveryoneAbsent);
+  await confirmEmptyVehicle();
+
+  await run.pickUp(run.passengers[0]);
+  await run.dropOff(run.passengers[0]);
+  await advanceTime(10_000);
+
+  expect(screen.getByRole('checkbox')).not.toBeChecked();
+});
+
+test('a blocked End trip is announced to a screen reader', async () => {
+  await openSummary(run => run.pickUp(run.passengers[0]));
+
+  await pressButton('End trip');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Still on board: Margaret Ellis.',
+  );
 });

@@ -1,14 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PassengerStatus, Trip } from '../../../../core/api.generated';
-import { usePlatform } from '../../../../platform/platform.context';
 import {
-  countOnBoard,
   filterByStatus,
   listTripPassengers,
   type PassengerWithRecord,
 } from '../../../../shared/domain/trip-passengers';
 import { useConfirm, useFormatter } from '../../../../shared/hooks';
+import { useFeedback } from '../../hooks/use-feedback.hook';
 import { useRecorder } from '../../hooks/use-recorder.hook';
 import { useTripNavigation } from '../../hooks/use-trip-navigation.hook';
 
@@ -25,19 +24,24 @@ interface TripSummaryViewModel {
 export function useTripSummaryViewModel(trip: Trip): TripSummaryViewModel {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const { device } = usePlatform();
-  const { formatList } = useFormatter();
+  const giveFeedback = useFeedback();
+  const { formatList, formatTime } = useFormatter();
   const { recordEnd } = useRecorder(trip.id);
   const { showFinalSummary } = useTripNavigation(trip.id);
-  const [isVehicleChecked, setIsVehicleChecked] = useState(false);
+  // A pickup after the check makes the check invalid, although this screen stays mounted.
+  const pickupCount = trip.statuses.filter(({ pickupAt }) => pickupAt).length;
+  const [checkedPickupCount, setCheckedPickupCount] = useState<number>();
+  const isVehicleChecked = checkedPickupCount === pickupCount;
   const [wasEndPressed, setWasEndPressed] = useState(false);
   const passengers = useMemo(() => listTripPassengers(trip), [trip]);
 
   const listNames = (status: PassengerStatus): string =>
     formatList(filterByStatus(passengers, status).map(({ name }) => name));
 
+  const onBoardNames = listNames('PickedUp');
+
   const getBlockedReason = (): TripSummaryViewModel['endBlockedReason'] => {
-    if (countOnBoard(trip) > 0) {
+    if (onBoardNames) {
       return 'onBoard';
     }
     return isVehicleChecked ? undefined : 'unchecked';
@@ -47,11 +51,17 @@ export function useTripSummaryViewModel(trip: Trip): TripSummaryViewModel {
     passengers,
     isVehicleChecked,
     endBlockedReason: wasEndPressed ? getBlockedReason() : undefined,
-    onBoardNames: listNames('PickedUp'),
-    toggleVehicleCheck: () => setIsVehicleChecked(!isVehicleChecked),
+    onBoardNames,
+    toggleVehicleCheck: () =>
+      setCheckedPickupCount(isVehicleChecked ? undefined : pickupCount),
     endTrip: async () => {
       if (getBlockedReason()) {
-        device.triggerHaptic('failure');
+        giveFeedback(
+          'failure',
+          onBoardNames
+            ? t('errors.passengers_on_board', { names: onBoardNames })
+            : t('errors.vehicle_check_required'),
+        );
         setWasEndPressed(true);
         return;
       }
@@ -65,7 +75,10 @@ export function useTripSummaryViewModel(trip: Trip): TripSummaryViewModel {
           isDestructive: true,
         }));
       if (isConfirmed && (await recordEnd())) {
-        device.triggerHaptic('success');
+        giveFeedback(
+          'success',
+          t('trip.summary.ended', { time: formatTime(Date.now()) }),
+        );
         showFinalSummary();
       }
     },

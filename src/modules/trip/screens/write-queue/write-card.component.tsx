@@ -14,6 +14,7 @@ import {
 } from '../../../../shared/components';
 import { useConfirm, useFormatter } from '../../../../shared/hooks';
 import type { TripWrite } from '../../domain/trip-write';
+import { useCoordinatorCall } from '../../hooks/use-coordinator-call.hook';
 import { useDescribeWrite } from '../../hooks/use-describe-write.hook';
 import {
   refusalAcknowledged,
@@ -57,7 +58,10 @@ function Refusal({
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const call = useCoordinatorCall();
   const { clientId } = write.body;
+  // Retry succeeds only after the coordinator has assigned the trip to this driver again.
+  const isReassigned = code === 'forbidden';
   // The general wording of these codes does not fit a driver's own record.
   const cause =
     code === 'forbidden' ||
@@ -98,7 +102,14 @@ function Refusal({
   }
   return (
     <>
-      <Banner tone="danger" title={cause} message={t('trip.queue.heldHint')} />
+      <Banner
+        tone="danger"
+        title={cause}
+        message={t(
+          isReassigned ? 'trip.queue.reassignedHint' : 'trip.queue.heldHint',
+        )}
+      />
+      {isReassigned && call && <Button {...call} isCompact />}
       <Button
         label={t('common.retry')}
         icon="refresh"
