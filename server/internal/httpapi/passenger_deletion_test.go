@@ -39,6 +39,16 @@ func TestPassengerOnTripIsArchivedWithoutCredentials(t *testing.T) {
 	assert.Empty(t, listPhotoFiles(fixture.Server))
 }
 
+func TestArchivingErasesCareNotes(t *testing.T) {
+	t.Parallel()
+	coordinator := apitest.StartServer(t).CreateOrganisation()
+	passenger := coordinator.CreatePassenger("Alma Ruiz", apitest.JSON{"notes": "Type 2 diabetes"})
+
+	coordinator.Patch(buildPassengerPath(passenger, ""), apitest.JSON{"active": false}).RequireSuccess()
+
+	assert.Empty(t, getPassenger(coordinator, passenger).Notes)
+}
+
 func TestUpdateToInactiveArchivesPassenger(t *testing.T) {
 	t.Parallel()
 	coordinator := apitest.StartServer(t).CreateOrganisation()

@@ -52,7 +52,7 @@ func (s *Service) archivePassenger(tx *gorm.DB, caller domain.Principal, passeng
 	if err := eraseFace(tx, &passenger); err != nil {
 		return err
 	}
-	passenger.Active, passenger.PhotoVersion = false, nil
+	passenger.Active, passenger.PhotoVersion, passenger.Notes = false, nil, ""
 	passenger.SetQRToken(nil, s.now())
 	passenger.SetNFCUID(nil, s.now())
 	if err := updateAllColumns(tx, caller.OrgID, &passenger); err != nil {
