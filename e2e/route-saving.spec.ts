@@ -1,3 +1,4 @@
+import { createUniqueEmail } from '../dev/api/account';
 import { readData, withId } from '../dev/api/client';
 import type { SeededOrganisation } from '../dev/api/organisation';
 import type { Route } from '../src/core/api.generated';
@@ -172,4 +173,37 @@ test('deletes a route after confirming by name', async ({
     .click();
 
   await expect(page.getByText('No routes yet')).toBeVisible();
+});
+
+test('keeps the draft while the first driver is invited from its schedule', async ({
+  editor,
+  page,
+}) => {
+  await editor.startRoute('Hillside');
+  await editor.pressButton('Repeating trips');
+  await editor.pressButton('Invite a driver');
+  await page
+    .getByRole('textbox', { name: 'Name', exact: true })
+    .fill('Ana Ruiz');
+  await page.getByLabel('E-mail address').fill(createUniqueEmail('ana'));
+  await editor.pressButton('Send invitation');
+
+  await editor.pressButton('Repeating trips');
+  await editor.pressButton('Usual driver');
+
+  await expect(page.getByRole('radio', { name: 'Ana Ruiz' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Hillside' })).toBeVisible();
+});
+
+test('offers a new passenger when there is nobody to add', async ({
+  editor,
+  page,
+}) => {
+  await editor.startRoute('Hillside');
+  await editor.pressButton('Add stop');
+  await editor.pressButton("Passengers' homes");
+
+  await editor.pressButton('New passenger');
+
+  await expect(page.getByLabel('Full name')).toBeVisible();
 });

@@ -47,6 +47,11 @@ textarea {
   scrollbar-width: none;
 }
 
+/* A browser scrolls `overflow: hidden` to reveal a focused field, which lifts a sheet off the screen's edge. */
+[role='dialog'] > div {
+  overflow: clip !important;
+}
+
 /* react-native-web ignores `thumbColor` while a Switch is on, and paints the thumb teal. */
 div:has(+ input[role='switch']:checked) {
   background-color: #fff !important;

@@ -1,9 +1,6 @@
-import type { Page } from '@playwright/test';
+import { getButton } from '../support/controls';
 import { createNorthRoadRoute } from '../support/route-test';
 import { expect, test } from '../support/test';
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name }).last().click();
 
 test('list states', async ({
   captureScreen,
@@ -30,11 +27,11 @@ test('list states', async ({
   await captureScreen('list-error');
 
   await phone.restoreRequests();
-  await pressButton(page, t('common.retry'));
+  await getButton(page, t('common.retry')).click();
   await expect(page.getByText(t('route.list.emptyTitle'))).toBeVisible();
   await captureScreen('list-empty');
 
-  await pressButton(page, t('route.list.add'));
+  await getButton(page, t('route.list.add')).click();
   await expect(page.getByText(t('route.centreMissing.title'))).toBeVisible();
   await captureScreen('centre-missing');
 });
@@ -45,26 +42,50 @@ test('new route', async ({ captureScreen, organisation, page, phone, t }) => {
   await organisation.createRoute(passengers.slice(3));
   await phone.openApp(organisation.coordinator);
   await page.getByRole('tab', { name: t('common.tabs.routes') }).click();
-  await pressButton(page, t('route.new'));
+  await getButton(page, t('route.new')).click();
   await captureScreen('details');
   await page.getByLabel(t('route.details.name')).fill('Hillside');
 
-  await pressButton(page, t('common.continue'));
+  await getButton(page, t('common.continue')).click();
   await captureScreen('editor-empty');
 
-  await pressButton(page, t('route.stop.add'));
+  await getButton(page, t('route.stop.add')).click();
   await captureScreen('stop-source');
 
-  await pressButton(page, t('route.source.homes'));
+  await getButton(page, t('route.source.homes')).click();
   for (const { name } of passengers.slice(0, 2)) {
     await page.getByRole('checkbox', { name }).click();
   }
   await captureScreen('homes');
 
-  await pressButton(page, t('route.picker.add', { count: 2 }));
+  await getButton(page, t('route.picker.add', { count: 2 })).click();
   await phone.holdRequests('POST /routes');
-  await pressButton(page, t('common.save'));
+  await getButton(page, t('common.save')).click();
   await captureScreen('editor-saving');
+});
+
+test('route of a new organisation', async ({
+  captureScreen,
+  organisation,
+  page,
+  phone,
+  t,
+}) => {
+  await phone.openApp(organisation.coordinator);
+  await getButton(page, t('dispatch.setup.hasRoute.title')).click();
+  await page.getByLabel(t('route.details.name')).fill('Hillside');
+  await getButton(page, t('common.close')).click();
+  await captureScreen('discard');
+
+  await getButton(page, t('common.discard.cancel')).click();
+  await getButton(page, t('common.continue')).click();
+  await getButton(page, t('route.schedule.title')).click();
+  await captureScreen('schedule-no-driver');
+
+  await getButton(page, t('common.close')).click();
+  await getButton(page, t('route.stop.add')).click();
+  await getButton(page, t('route.source.homes')).click();
+  await captureScreen('homes-empty');
 });
 
 test('editor', async ({ captureScreen, organisation, page, phone, t }) => {
@@ -90,31 +111,31 @@ test('editor', async ({ captureScreen, organisation, page, phone, t }) => {
   await expect(page.getByRole('button', { name: route.name })).toBeVisible();
   await captureScreen('list');
 
-  await pressButton(page, route.name);
+  await getButton(page, route.name).click();
   await captureScreen('editor');
 
-  await pressButton(page, passengers[2]!.name);
+  await getButton(page, passengers[2]!.name).click();
   await captureScreen('stop');
 
-  await pressButton(page, t('common.tabs.passengers'));
+  await getButton(page, t('common.tabs.passengers')).click();
   await captureScreen('stop-passengers');
 
-  await pressButton(page, t('common.close'));
-  await pressButton(page, t('common.moreActions'));
+  await getButton(page, t('common.close')).click();
+  await getButton(page, t('common.moreActions')).click();
   await captureScreen('menu');
 
-  await pressButton(page, t('route.menu.delete'));
+  await getButton(page, t('route.menu.delete')).click();
   await captureScreen('deletion');
 
-  await pressButton(page, t('common.cancel'));
-  await pressButton(page, t('common.moreActions'));
-  await pressButton(page, t('route.menu.createReturn'));
+  await getButton(page, t('common.cancel')).click();
+  await getButton(page, t('common.moreActions')).click();
+  await getButton(page, t('route.menu.createReturn')).click();
   await expect(page.getByText(t('route.schedule.explanation'))).toBeVisible();
   await captureScreen('schedule');
 
-  await pressButton(page, t('common.done'));
+  await getButton(page, t('common.done')).click();
   await phone.device.goOffline();
-  await pressButton(page, t('common.save'));
+  await getButton(page, t('common.save')).click();
   await expect(page.getByText(t('errors.unreachable'))).toBeVisible();
   await captureScreen('return-offline');
 });
@@ -129,8 +150,8 @@ test('optimisation and a stale save', async ({
   const route = await createNorthRoadRoute(organisation, [10, 4, 14, 8]);
   await phone.openApp(organisation.coordinator);
   await page.getByRole('tab', { name: t('common.tabs.routes') }).click();
-  await pressButton(page, route.name);
-  await pressButton(page, t('route.optimise.action'));
+  await getButton(page, route.name).click();
+  await getButton(page, t('route.optimise.action')).click();
   await expect(page.getByText(t('route.optimise.offerTitle'))).toBeVisible();
   await captureScreen('optimised');
 
@@ -138,7 +159,7 @@ test('optimisation and a stale save', async ({
     code: 'stale_route',
     message: 'updatedAt is not that of the stored route',
   });
-  await pressButton(page, t('common.save'));
+  await getButton(page, t('common.save')).click();
   await expect(page.getByText(t('route.conflict.title'))).toBeVisible();
   await captureScreen('conflict');
 });

@@ -33,7 +33,6 @@ export function TripCard({
   const { pending, pickedUp, droppedOff, absent } = trip.statusCounts;
   const details = [
     formatTimeOfDay(trip.plannedStart),
-    trip.driverName,
     t('common.passengerCount', {
       count: pending + pickedUp + droppedOff + absent,
     }),
@@ -46,6 +45,9 @@ export function TripCard({
           <AppText variant="heading">{trip.name}</AppText>
           <AppText variant="caption" color="textSecondary">
             {details.join(' · ')}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {trip.driverName}
           </AppText>
         </Column>
         <Icon name="chevron-forward" size={18} color="textMuted" />

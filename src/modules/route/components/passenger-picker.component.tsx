@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Passenger } from '../../../core/api.generated';
@@ -40,8 +41,10 @@ function PickerContent({
   draft,
   stop,
   onConfirm,
+  onClose,
 }: PassengerPickerProps & { title: string }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const picker = usePassengerPickerViewModel(draft, stop);
   const { passengers, matches, selection, query } = picker;
   const hasCandidates = matches.length > 0 || query !== '';
@@ -49,6 +52,10 @@ function PickerContent({
     selection.length > 0
       ? t('route.picker.add', { count: selection.length })
       : t('common.add');
+  const openPassengerForm = (): void => {
+    onClose();
+    navigation.navigate('PassengerForm');
+  };
   return (
     <Screen
       title={title}
@@ -103,6 +110,15 @@ function PickerContent({
               icon="people"
               tone="neutral"
               title={picker.emptyTitle}
+              action={
+                hasCandidates
+                  ? undefined
+                  : {
+                      label: t('passenger.form.newTitle'),
+                      icon: 'add',
+                      onPress: openPassengerForm,
+                    }
+              }
             />
           ) : (
             <QueryPlaceholder query={passengers} />

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import type { RouteSchedule } from '../../../core/api.generated';
 import {
   Button,
   DateTimeField,
+  EmptyState,
   ErrorBanner,
   SelectField,
   WeekdayField,
@@ -20,13 +22,17 @@ interface ScheduleFormProps {
   draft: RouteDraft;
   /** Receives undefined when the route should stop repeating. */
   onSubmit: (schedule: RouteSchedule | undefined) => void;
+  /** Called before another screen opens. */
+  onLeave: () => void;
 }
 
 export function ScheduleForm({
   draft,
   onSubmit,
+  onLeave,
 }: ScheduleFormProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const drivers = useDrivers();
   const { control, formState, handleSubmit } = useForm({
     defaultValues: draft.schedule ?? {
@@ -52,6 +58,24 @@ export function ScheduleForm({
     value: driver.id,
     label: driver.displayName,
   }));
+  const inviteDriver = (): void => {
+    onLeave();
+    navigation.navigate('PersonForm', { role: 'driver' });
+  };
+  if (drivers.data?.length === 0 && !draft.schedule) {
+    return (
+      <EmptyState
+        icon="person-add"
+        title={t('route.schedule.noDrivers')}
+        message={t('route.schedule.noDriversMessage')}
+        action={{
+          label: t('route.schedule.inviteDriver'),
+          icon: 'add',
+          onPress: inviteDriver,
+        }}
+      />
+    );
+  }
   return (
     <>
       <WeekdayField
@@ -69,6 +93,7 @@ export function ScheduleForm({
       <SelectField
         label={t('route.schedule.driver')}
         placeholder={t('route.schedule.driverPlaceholder')}
+
         emptyMessage={t('route.schedule.noDrivers')}
         icon="person-outline"
         options={driverOptions}

@@ -37,14 +37,11 @@ export function DriverCard({
     <Card>
       <Row>
         <Avatar name={trip.driverName} size={44} />
-        <Column gap="xs" isFlexible>
+        <Column gap="none" isFlexible>
           <AppText variant="heading">{trip.driverName}</AppText>
           <AppText variant="caption" color="textSecondary">
             {details.filter(Boolean).join(' · ')}
           </AppText>
-          <Row>
-            <VehicleStatusChip trip={trip} now={now} />
-          </Row>
         </Column>
         {!!trip.driverPhone && (
           <IconButton
@@ -54,6 +51,9 @@ export function DriverCard({
             onPress={() => callPhone(trip.driverPhone)}
           />
         )}
+      </Row>
+      <Row>
+        <VehicleStatusChip trip={trip} now={now} />
       </Row>
     </Card>
   );

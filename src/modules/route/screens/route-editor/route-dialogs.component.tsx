@@ -46,6 +46,7 @@ export function RouteDialogs({ editor }: DialogProps): ReactElement | null {
           <ScheduleForm
             draft={draft}
             onSubmit={schedule => applyChanges({ schedule })}
+            onLeave={closeDialog}
           />
         </Sheet>
       );
