@@ -13,7 +13,7 @@ import (
 // Open connects to the database at url. connectionCount is both the open and the idle
 // limit, so that a burst of requests does not open and close connections.
 func Open(url string, connectionCount int) (*gorm.DB, error) {
-	dialector := postgres.New(postgres.Config{DSN: url, OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(registerUUIDEncoding)}})
+	dialector := postgres.New(postgres.Config{DSN: url, OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(registerParameterEncodings)}})
 	db, err := gorm.Open(dialector, &gorm.Config{
 		SkipDefaultTransaction: true,
 		// GORM logs the parameters of a failed or slow query, which are personal data. Callers log the errors.

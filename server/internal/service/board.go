@@ -66,7 +66,7 @@ func listBoardTrips(db *gorm.DB, caller domain.Principal, date domain.Date) ([]d
 	var trips []domain.Trip
 	// With UNION each part uses its index. With OR, PostgreSQL reads the organisation's whole history.
 	err := db.Raw(`
-		SELECT * FROM trips WHERE org_id = @orgID AND id = ANY(ARRAY(
+		SELECT `+summaryTripColumns+` FROM trips WHERE org_id = @orgID AND id = ANY(ARRAY(
 			SELECT id FROM trips WHERE org_id = @orgID AND date = @date
 			UNION SELECT id FROM trips WHERE org_id = @orgID AND is_open
 			UNION SELECT trip_id FROM verification_events

@@ -10,6 +10,9 @@ import (
 	"daylift/server/internal/domain"
 )
 
+// summaryTripColumns is what a list or the board shows of a trip, or derives an alert from.
+const summaryTripColumns = "org_id, id, route_id, name, type, driver_id, date, planned_start, state, is_open, stop_snapshot, started_at, ended_at, cancelled_at"
+
 // The columns of passenger_trip_statuses that each view needs. A list reads hundreds of rows, and pays for each column.
 const (
 	countedStatusColumns = "trip_id, passenger_id, status, handover_failed_at"
@@ -19,7 +22,7 @@ const (
 
 // ListTrips returns one page of trips, latest date first and then by planned start. A driver gets only their own.
 func (s *Service) ListTrips(ctx context.Context, caller domain.Principal, filter domain.TripFilter, request domain.PageRequest) (domain.Page[domain.TripSummary], error) {
-	query := filterTrips(s.db(ctx), caller, filter).Order("date DESC, planned_start, id")
+	query := filterTrips(s.db(ctx), caller, filter).Select(summaryTripColumns).Order("date DESC, planned_start, id")
 	page, err := findPage(query, request, getTripPageKey, filterTripsAfterKey)
 	if err != nil {
 		return domain.Page[domain.TripSummary]{}, err
@@ -75,7 +78,7 @@ func filterTripsAfterKey(query *gorm.DB, key pageKey) *gorm.DB {
 }
 
 // loadTripSummaries returns the summaries of trips, in their order, with at most four queries.
-// Their statuses hold only statusColumns.
+// Their statuses hold only statusColumns, and their drivers only what a trip shows of them.
 func (s *Service) loadTripSummaries(db *gorm.DB, caller domain.Principal, trips []domain.Trip, statusColumns string) ([]domain.TripSummary, error) {
 	summaries := make([]domain.TripSummary, len(trips))
 	if len(trips) == 0 {
@@ -92,7 +95,7 @@ func (s *Service) loadTripSummaries(db *gorm.DB, caller domain.Principal, trips 
 		}
 	}
 
-	driverByID, err := loadUsersByID(db, caller.OrgID, driverIDs)
+	driverByID, err := loadUsersByID(db.Select("id, display_name, phone, role, active"), caller.OrgID, driverIDs)
 	if err != nil {
 		return nil, err
 	}

@@ -9,11 +9,17 @@ import (
 	"github.com/jackc/pgx/v5/pgtype"
 )
 
-// registerUUIDEncoding makes connection send a uuid.UUID as its 16 bytes. By default pgx takes
-// the text from driver.Valuer, fails to encode it, formats that error and parses the text again.
-func registerUUIDEncoding(_ context.Context, connection *pgx.Conn) error {
+// registerParameterEncodings avoids pgx's slowest path. Given a driver.Valuer that returns text for a
+// binary type, pgx fails to encode the text, formats that error, parses the text and encodes the result.
+func registerParameterEncodings(_ context.Context, connection *pgx.Conn) error {
 	types := connection.TypeMap()
+	// A uuid.UUID is sent as its 16 bytes.
 	types.TryWrapEncodePlanFuncs = slices.Insert(types.TryWrapEncodePlanFuncs, 0, tryWrapUUID)
+	// Dates and arrays of ids are sent as the text that they return.
+	for _, oid := range []uint32{pgtype.DateOID, pgtype.UUIDArrayOID} {
+		builtIn, _ := types.TypeForOID(oid)
+		types.RegisterType(&pgtype.Type{Name: builtIn.Name, OID: oid, Codec: &pgtype.TextFormatOnlyCodec{Codec: builtIn.Codec}})
+	}
 	return nil
 }
 
