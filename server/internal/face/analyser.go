@@ -5,12 +5,14 @@ import (
 	"runtime"
 
 	"daylift/server/internal/domain"
+	"daylift/server/internal/face/neural"
 )
 
 // queueLengthPerWorker keeps the longest wait near one second.
 const queueLengthPerWorker = 8
 
-// Analyser runs a Model on at most half of the cores, so that other requests always find a free one.
+// Analyser runs a Model on at most half of the cores, so that other requests find a free one.
+// With fewer than four cores, they share them with a single analysis.
 type Analyser struct {
 	model *Model
 	// admitted holds one element for each running or queued analysis, and running one for each running analysis.
@@ -19,7 +21,7 @@ type Analyser struct {
 
 // NewAnalyser returns an Analyser that is sized for GOMAXPROCS.
 func NewAnalyser(model *Model) *Analyser {
-	workerCount := max(runtime.GOMAXPROCS(0)/2, 1)
+	workerCount := max(runtime.GOMAXPROCS(0)/2/neural.CoreCount, 1)
 	return &Analyser{
 		model:    model,
 		admitted: make(chan struct{}, workerCount*(1+queueLengthPerWorker)),

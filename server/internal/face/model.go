@@ -33,7 +33,7 @@ var (
 	sizePreservingWindow = neural.Window{Size: 3, Stride: 1, Padded: true}
 )
 
-// Model holds the three networks. It is safe for concurrent use, and runs them on the caller's goroutine.
+// Model holds the three networks. It is safe for concurrent use.
 type Model struct {
 	detector        detector
 	landmarkLocator landmarkLocator

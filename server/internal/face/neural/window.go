@@ -1,6 +1,12 @@
 package neural
 
-import "math"
+import (
+	"math"
+	"sync"
+)
+
+// CoreCount is the number of goroutines that share the output rows of a layer.
+const CoreCount = 2
 
 // Window is the square area of the input that yields one output pixel.
 type Window struct {
@@ -25,13 +31,19 @@ func (w Window) mapPatches(input *Tensor, outputChannelCount int, paddingValue f
 	height, topPadding := w.getLayout(input.Height)
 	width, leftPadding := w.getLayout(input.Width)
 	output := NewTensor(height, width, outputChannelCount)
-	patch := NewTensor(w.Size, w.Size, input.ChannelCount)
-	for row := range height {
-		for column := range width {
-			copyPatch(patch, input, row*w.Stride-topPadding, column*w.Stride-leftPadding, paddingValue)
-			computePixel(output.GetPixel(row, column), patch.Values)
-		}
+	var bands sync.WaitGroup
+	for band := range CoreCount {
+		bands.Go(func() {
+			patch := NewTensor(w.Size, w.Size, input.ChannelCount)
+			for row := band * height / CoreCount; row < (band+1)*height/CoreCount; row++ {
+				for column := range width {
+					copyPatch(patch, input, row*w.Stride-topPadding, column*w.Stride-leftPadding, paddingValue)
+					computePixel(output.GetPixel(row, column), patch.Values)
+				}
+			}
+		})
 	}
+	bands.Wait()
 	return output
 }
 
