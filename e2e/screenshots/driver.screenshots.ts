@@ -244,3 +244,18 @@ test('changes and refusals', async ({
   await expect(driver.getButton(t('trip.queue.signInAgain'))).toBeVisible();
   await captureScreen('today-session-ended');
 });
+
+test('unreadable storage', async ({
+  captureScreen,
+  driver,
+  organisation,
+  page,
+  phone,
+  t,
+}) => {
+  await phone.openApp(await organisation.createDriver());
+  await page.addInitScript(() => localStorage.setItem('persist:daylift', '{'));
+  await phone.restartApp();
+  await expect(driver.getText(t('common.storageFailure.title'))).toBeVisible();
+  await captureScreen('storage-failure');
+});

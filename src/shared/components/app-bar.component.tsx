@@ -81,6 +81,7 @@ const useStyles = createUseStyles(colors => ({
     flex: 1,
     minHeight: 56,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
     paddingRight: spacing.sm,
   },
   titlesWithoutBackButton: { paddingLeft: spacing.md },

@@ -95,7 +95,9 @@ function SheetPanel({
                 <AppText color="textSecondary">{subtitle}</AppText>
               )}
             </Column>
-            <DialogCloseButton />
+            <Column style={styles.closeButton}>
+              <DialogCloseButton />
+            </Column>
           </Row>
           <IsInsideSheetContext value>{children}</IsInsideSheetContext>
         </Column>
@@ -122,5 +124,6 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 const useStyles = createUseStyles(colors => ({
   background: { borderRadius: radii.sheet, backgroundColor: colors.surface },
   handle: { width: 40, backgroundColor: colors.borderStrong },
+  closeButton: { alignSelf: 'flex-start' },
   content: { paddingHorizontal: spacing.xl },
 }));

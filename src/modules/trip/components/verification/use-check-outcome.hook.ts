@@ -15,13 +15,18 @@ import { useRecorder } from '../../hooks/use-recorder.hook';
 import { selectRefusedWrites } from '../../store/trip.selectors';
 
 type CheckOutcome =
-  | { kind: 'accepted'; passenger: PassengerWithRecord; clientId: string }
+  | { kind: 'accepted'; passenger: PassengerWithRecord }
   | {
       kind: 'awaitingReceiver';
       passenger: PassengerWithRecord;
       draft: EventDraft;
     }
   | { kind: 'rejected'; title: string; hint: string };
+
+interface AcceptedEvent {
+  clientId: string;
+  passengerName: string;
+}
 
 export interface CheckOutcomes {
   outcome: CheckOutcome | undefined;
@@ -51,17 +56,21 @@ export function useCheckOutcome(trip: Trip, action: StopAction): CheckOutcomes {
 
   // The sheet covers the queue's banner, and would otherwise keep showing a refused event as accepted.
   const refusedWrites = useAppSelector(selectRefusedWrites);
+  const [acceptedEvents, setAcceptedEvents] = useState<AcceptedEvent[]>([]);
+  const refusedEvent = acceptedEvents.find(({ clientId }) =>
+    refusedWrites.some(({ body }) => body.clientId === clientId),
+  );
   useEffect(() => {
-    if (
-      outcome?.kind === 'accepted' &&
-      refusedWrites.some(({ body }) => body.clientId === outcome.clientId)
-    ) {
+    if (refusedEvent) {
+      setAcceptedEvents(events =>
+        events.filter(event => event !== refusedEvent),
+      );
       rejectCheck(
-        t('verification.refused', { name: outcome.passenger.name }),
+        t('verification.refused', { name: refusedEvent.passengerName }),
         t('trip.queue.refusedHint'),
       );
     }
-  }, [outcome, refusedWrites, rejectCheck, t]);
+  }, [refusedEvent, rejectCheck, t]);
 
   return {
     outcome,
@@ -78,7 +87,11 @@ export function useCheckOutcome(trip: Trip, action: StopAction): CheckOutcomes {
       if (await recordEvent({ ...draft, clientId })) {
         const status = t(`common.status.${RESULTING_STATUSES[action]}`);
         giveFeedback('success', `${passenger.name}: ${status}`);
-        setOutcome({ kind: 'accepted', passenger, clientId });
+        setOutcome({ kind: 'accepted', passenger });
+        setAcceptedEvents(events => [
+          ...events,
+          { clientId, passengerName: passenger.name },
+        ]);
       }
     },
     rejectCheck,

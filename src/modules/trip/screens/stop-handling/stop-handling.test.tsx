@@ -216,6 +216,27 @@ test.each(['Scan cards', 'Verify: Margaret Ellis'])(
   },
 );
 
+test('Scan cards reports a refusal that arrives after the next card', async () => {
+  const { run, server, device } = await openStop({
+    type: 'afternoon',
+    passengers: [{}, {}, {}],
+  });
+  await device.goOffline();
+  await pressButton('Scan cards');
+  await device.holdUpCard(run.passengers[0].qrToken);
+  await device.holdUpCard(run.passengers[1].qrToken);
+  server.failRequests(
+    'POST /trips/*/events',
+    409,
+    { code: 'wrong_passenger', message: 'refused' },
+    1,
+  );
+
+  await device.goOnline();
+
+  expect(await screen.findByText('Not accepted: Margaret Ellis')).toBeVisible();
+});
+
 test('closing a sheet with a typed reason asks first', async () => {
   await openStop();
   await pressButton('Mark absent: Margaret Ellis');

@@ -107,11 +107,7 @@ function TripHeading({ trip }: { trip: Trip }): ReactElement {
   const details = [
     t(`common.routeType.${trip.type}`),
     formatTimeOfDay(trip.plannedStart),
-    // A no-break space keeps the number beside its noun when the line wraps.
-    t('common.stopCount', { count: trip.stopSnapshot.length }).replace(
-      ' ',
-      '\u00a0',
-    ),
+    t('common.stopCount', { count: trip.stopSnapshot.length }),
   ];
   return (
     <Row>
